@@ -1,0 +1,15 @@
+const KB = 1024;
+
+export const LIMITS = {
+  jsonBytes: 256 * KB,
+  frameBytes: 16 * KB,
+  importBytes: 2 * KB * KB,
+  importRows: 5000,
+  usualPage: 50,
+  page: 200,
+  name: 120,
+  paragraph: 2000,
+  message: 2000,
+  capacity: 500,
+  amount: 100_000_000,
+};
