@@ -1,0 +1,26 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { SERVER_URL } from './serverAddress';
+
+// Left alone, NetInfo probes Google. What matters is whether our own server answers.
+NetInfo.configure({
+  reachabilityUrl: `${SERVER_URL}/health`,
+  reachabilityMethod: 'GET',
+  reachabilityTest: async (response) => response.ok,
+  useNativeReachability: false,
+});
+
+// NetInfo's null means "not known yet", which is not offline.
+onlineManager.setEventListener((setOnline) =>
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+    setOnline(isConnected !== false && isInternetReachable !== false),
+  ),
+);
+
+export const isOnline = () => onlineManager.isOnline();
+
+/** Calls the listener with true or false on each change, and gives a function that stops it. */
+export const onOnlineChange = (listener) => onlineManager.subscribe(listener);
+
+export const useOnline = () => useSyncExternalStore(onOnlineChange, isOnline);
