@@ -3,6 +3,7 @@ import { MD3LightTheme } from 'react-native-paper';
 
 export const colours = {
   navy: '#1E3A5F',
+  night: '#14283F',
   // Gold passes as text or icon only on navy. On a light ground, use goldText.
   gold: '#D4A017',
   goldText: '#8B690F',
@@ -40,19 +41,22 @@ export const colours = {
   tiles: ['#1E3A5F', '#1E874B', '#8E44AD', '#B2621A', '#287CB4', '#C0392B', '#12866F'],
 };
 
-/** Text and fill that go together, for pills, banners and icon tiles. */
+const tone = (colour, fill) => ({ colour, ink: colours[colour], fill, edge: `${colours[colour]}33` });
+
+/** Colours that go together, for pills, banners and icon tiles. `colour` is the name of `ink`. */
 export const tones = {
-  info: { ink: colours.navy, fill: colours.tint },
-  good: { ink: colours.good, fill: colours.goodFill },
-  waiting: { ink: colours.waiting, fill: colours.waitingFill },
-  bad: { ink: colours.bad, fill: colours.badFill },
-  gold: { ink: colours.goldText, fill: colours.goldFill },
-  quiet: { ink: colours.quiet, fill: colours.page },
+  info: tone('navy', colours.tint),
+  good: tone('good', colours.goodFill),
+  waiting: tone('waiting', colours.waitingFill),
+  bad: tone('bad', colours.badFill),
+  gold: tone('goldText', colours.goldFill),
+  quiet: tone('quiet', colours.page),
 };
 
 export const type = {
   price: { fontSize: 36, lineHeight: 44, fontWeight: '800' },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '800' },
+  headline: { fontSize: 18, lineHeight: 24, fontWeight: '800' },
   section: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
   button: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
   cardTitle: { fontSize: 15, lineHeight: 20, fontWeight: '700' },
@@ -61,6 +65,7 @@ export const type = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   body: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   meta: { fontSize: 12, lineHeight: 17, fontWeight: '400' },
+  band: { fontSize: 12, lineHeight: 17, fontWeight: '700', letterSpacing: 0.6, textTransform: 'uppercase' },
   pill: { fontSize: 11, lineHeight: 15, fontWeight: '600' },
 };
 
@@ -76,6 +81,7 @@ export const space = {
   gutter: 16,
   card: 14,
   touch: 44,
+  control: 48,
   fab: 56,
   tabBar: 64,
   dialog: 480,

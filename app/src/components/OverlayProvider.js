@@ -1,0 +1,49 @@
+import { useMemo, useRef, useState } from 'react';
+import { ThemeProvider } from 'react-native-paper';
+import { paperTheme } from '../theme';
+import { OverlayActions, OverlayState } from './overlayContext';
+import { Overlays } from './Overlays';
+
+/** Holds the app's one question and one snackbar. It goes inside SafeAreaProvider. */
+export function OverlayProvider({ children }) {
+  const [question, setQuestion] = useState(null);
+  const [notice, setNotice] = useState(null);
+  const [sheets, setSheets] = useState([]);
+  const settle = useRef(null);
+
+  const actions = useMemo(
+    () => ({
+      confirm: (asked) =>
+        new Promise((resolve) => {
+          settle.current?.(false);
+          settle.current = resolve;
+          setQuestion(asked);
+        }),
+      answer(agreed) {
+        setQuestion(null);
+        settle.current(agreed);
+      },
+      snackbar: (message, options) => setNotice({ message, ...options }),
+      dismissNotice: () => setNotice(null),
+      addSheet(id) {
+        setSheets((open) => [...open, id]);
+        return () => setSheets((open) => open.filter((other) => other !== id));
+      },
+    }),
+    [],
+  );
+  const topSheet = sheets.at(-1);
+  const state = useMemo(() => ({ question, notice, topSheet }), [question, notice, topSheet]);
+
+  // PaperProvider would also bring the whole icon font into the web app.
+  return (
+    <ThemeProvider theme={paperTheme}>
+      <OverlayActions value={actions}>
+        <OverlayState value={state}>
+          {children}
+          <Overlays />
+        </OverlayState>
+      </OverlayActions>
+    </ThemeProvider>
+  );
+}

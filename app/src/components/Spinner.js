@@ -1,0 +1,12 @@
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { colours } from '../theme';
+
+/** Without a `label` it is decoration, for a control that reports being busy itself. */
+export function Spinner({ label, size = 22, colour = 'navy', style }) {
+  return (
+    <View aria-hidden={!label} style={style}>
+      <ActivityIndicator aria-label={label} size={size} color={colours[colour]} />
+    </View>
+  );
+}

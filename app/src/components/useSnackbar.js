@@ -1,0 +1,5 @@
+import { useContext } from 'react';
+import { OverlayActions } from './overlayContext';
+
+/** Gives `snackbar(message, { tone: 'good' | 'bad', action: { label, onPress } })`. */
+export const useSnackbar = () => useContext(OverlayActions).snackbar;
