@@ -1,0 +1,56 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { DatabaseError } from 'pg';
+
+const SERIALISATION_FAILURE = '40001';
+const DEADLOCK = '40P01';
+// PostgreSQL quotes the offending value in the message of every error of this class.
+const DATA_EXCEPTION_CLASS = '22';
+
+/** Something the operator can put right. Its message is one line, and is all they need to see. */
+export class OperatorError extends Error {
+  name = 'OperatorError';
+}
+
+export class DatabaseUnavailable extends OperatorError {
+  name = 'DatabaseUnavailable';
+
+  constructor(cause) {
+    const { message, code } = redactedError(cause);
+    super(`The database cannot be reached: ${message || code}`, { cause });
+  }
+}
+
+function driverError(error) {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+export function violates(error, constraintName) {
+  const cause = driverError(error);
+  return cause instanceof DatabaseError && cause.constraint === constraintName;
+}
+
+export function isUnavailable(error) {
+  return error instanceof DatabaseUnavailable;
+}
+
+/** PostgreSQL gave this transaction up so that another could finish; running it again is safe. */
+export function lostARace(error) {
+  const cause = driverError(error);
+  return cause instanceof DatabaseError && [SERIALISATION_FAILURE, DEADLOCK].includes(cause.code);
+}
+
+/** What may be logged of any error. Drizzle's carry the query's values, and PostgreSQL's whole rows. */
+export function redactedError(error) {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const cause = driverError(error);
+  const quotesValues = cause instanceof DatabaseError && cause.code.startsWith(DATA_EXCEPTION_CLASS);
+  const message = quotesValues ? `The database refused a value (${cause.routine})` : cause.message;
+  return {
+    type: cause.constructor.name,
+    message,
+    code: cause.code,
+    constraint: cause.constraint,
+    query: error.query,
+    stack: error.stack?.replace(error.message, () => message),
+  };
+}

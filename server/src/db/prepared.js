@@ -1,0 +1,37 @@
+import { is, SQL } from 'drizzle-orm';
+import { handleFor, senderOf } from './transaction.js';
+
+// A prepared Drizzle query belongs to the handle that built it. All of ours are built on this one,
+// which lends each the caller's connection for just the synchronous moment in which it is sent.
+let borrowed = null;
+const builder = handleFor((query, values) => borrowed(query, values));
+let count = 0;
+
+function compile(name, query) {
+  if (!is(query, SQL)) {
+    const statement = query.prepare(name);
+    return (values) => statement.execute(values);
+  }
+  const statement = builder._.session.prepareQuery(builder.execute(query).getQuery(), undefined, name, false);
+  return async (values) => (await statement.execute(values)).rows;
+}
+
+/**
+ * A query whose SQL is built once, and which the database parses once for each connection.
+ * `query` is `(db) => db.select()…` or an sql`` template, with `sql.placeholder('x')` for each value.
+ * Run it as `await statement(db, { x })`. A template gives its rows, keyed by their column names.
+ */
+export function prepared(name, query) {
+  // The number keeps two modules that chose the same name apart.
+  const uniqueName = `${++count}_${name}`;
+  let execute;
+  return (db, values) => {
+    execute ??= compile(uniqueName, typeof query === 'function' ? query(builder) : query);
+    borrowed = senderOf(db);
+    try {
+      return execute(values);
+    } finally {
+      borrowed = null;
+    }
+  };
+}
