@@ -1,0 +1,8 @@
+module.exports = (api) => {
+  api.cache.forever();
+  return {
+    presets: ['babel-preset-expo'],
+    // Bundles only the parts of Paper that the app imports.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};

@@ -1,0 +1,46 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const ROOT = path.dirname(__dirname);
+const RULES = path.join(ROOT, 'rules');
+const DEV = path.join(ROOT, 'dev');
+const SERVICES = path.join(__dirname, 'src', 'services');
+
+// One copy of each, the root package's, serves both the app and the rules it shares with the server.
+const FROM_ROOT = /^(zod|date-fns|date-fns-tz)(\/|$)/;
+
+const standIns = process.env.APP_STANDINS?.match(/\w+/g) ?? [];
+if (standIns.length > 0 && process.env.NODE_ENV === 'production') {
+  throw new Error('A release build cannot hold stand-ins. Unset APP_STANDINS.');
+}
+
+function resolveRequest(context, name, platform) {
+  const from = FROM_ROOT.test(name)
+    ? { ...context, originModulePath: path.join(ROOT, 'package.json') }
+    : context;
+  const found = context.resolveRequest(from, name.replace(/^#rules/, RULES), platform);
+  if (found.type !== 'sourceFile' || context.originModulePath.startsWith(DEV + path.sep)) return found;
+
+  if (found.filePath.startsWith(DEV + path.sep)) {
+    throw new Error(`${context.originModulePath} imports from dev/. Only APP_STANDINS may bring that in.`);
+  }
+  const [service] = path.basename(found.filePath).split('.');
+  if (path.dirname(found.filePath) === SERVICES && standIns.includes(service)) {
+    return context.resolveRequest(context, path.join(DEV, 'standins', service), platform);
+  }
+  return found;
+}
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [RULES, path.join(ROOT, 'node_modules')];
+if (standIns.length > 0) config.watchFolders.push(DEV);
+config.resolver.nodeModulesPaths = [path.join(__dirname, 'node_modules')];
+config.resolver.resolveRequest = resolveRequest;
+
+// Metro writes these values into the files it caches.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+);
+
+module.exports = config;
