@@ -1,0 +1,44 @@
+import { Component } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { colours } from '../theme';
+import { reportCrash } from '../utils/crashReports';
+import { startAfresh } from '../utils/startAfresh';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+/** Stands in for a screen that threw while it was being drawn, and offers two ways back. */
+export class CrashBoundary extends Component {
+  state = { crashed: false };
+
+  static getDerivedStateFromError() {
+    return { crashed: true };
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error);
+  }
+
+  render() {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <SafeAreaView role="main" edges={['top']} style={styles.underStatusBar}>
+        <ScrollView contentContainerStyle={styles.page}>
+          <EmptyState
+            icon="alert-circle-outline"
+            title="Something went wrong"
+            message="Hatstand could not show this screen. Everything you have saved is safe."
+            action={{ label: 'Try again', onPress: () => this.setState({ crashed: false }) }}
+          >
+            <Button kind="outline" label="Restart Hatstand" onPress={startAfresh} />
+          </EmptyState>
+        </ScrollView>
+      </SafeAreaView>
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  underStatusBar: { flex: 1, backgroundColor: colours.navy },
+  page: { flexGrow: 1, backgroundColor: colours.page },
+});

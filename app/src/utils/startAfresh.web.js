@@ -1,0 +1,1 @@
+export const startAfresh = () => window.location.assign('/');
