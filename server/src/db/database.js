@@ -6,11 +6,11 @@ const ATTEMPTS = 5;
 const RETRY_SPREAD_MS = 20;
 
 /** Opens PostgreSQL when there is a `databaseUrl`, else the embedded database, leaving its schema as it is. */
-export async function connectDatabase({ databaseUrl, dataDir, log }) {
+export async function connectDatabase({ databaseUrl, dataDir, mustExist, log }) {
   // Imported on demand, so that a process on PostgreSQL never loads the embedded engine.
   const engine = databaseUrl
     ? (await import('./postgres.js')).openPostgres(databaseUrl, log)
-    : await (await import('./embedded/engine.js')).openEmbedded(dataDir, log);
+    : await (await import('./embedded/engine.js')).openEmbedded({ dataDir, mustExist, log });
 
   /**
    * Gives `work` a Drizzle handle that dies with the transaction. `work` runs again if it loses a
@@ -27,7 +27,14 @@ export async function connectDatabase({ databaseUrl, dataDir, log }) {
     }
   }
 
-  return { engine: engine.name, transaction, listen: engine.listen, close: engine.close };
+  let closing;
+  return {
+    engine: engine.name,
+    transaction,
+    onOneConnection: engine.onOneConnection,
+    listen: engine.listen,
+    close: () => (closing ??= engine.close()),
+  };
 }
 
 /** Opens the database and brings its schema up to date. */

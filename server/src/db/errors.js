@@ -20,6 +20,12 @@ export class DatabaseUnavailable extends OperatorError {
   }
 }
 
+export class FolderInUse extends OperatorError {
+  constructor(dataDir) {
+    super(`Another Hatstand is using the data folder ${dataDir}. Stop it first, or set another DATA_DIR.`);
+  }
+}
+
 function driverError(error) {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }

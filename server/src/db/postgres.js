@@ -1,11 +1,9 @@
 import { Client, escapeIdentifier, Pool } from 'pg';
 import { DatabaseUnavailable, redactedError } from './errors.js';
-import { runTransaction } from './transaction.js';
+import { LONGEST_WAIT_MS, runTransaction } from './transaction.js';
 import { VALUE_SETTINGS } from './values.js';
 
 const POOL_SIZE = 10;
-// Also bounds the wait for a free connection, so it must outlast the queue when booking opens.
-const CONNECT_TIMEOUT_MS = 30_000;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 const KEEP_ALIVE_MS = 30_000;
 const RELISTEN_MS = 500;
@@ -56,7 +54,7 @@ export function openPostgres(connectionString, log) {
   const config = {
     connectionString,
     fallback_application_name: 'hatstand',
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    connectionTimeoutMillis: LONGEST_WAIT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
   };
@@ -71,19 +69,21 @@ export function openPostgres(connectionString, log) {
   pool.on('error', (error) => log.warn({ error: redactedError(error) }, 'lost an idle database connection'));
   const listeners = [];
 
+  async function onOneConnection(task) {
+    const client = await pool.connect().catch((error) => {
+      throw new DatabaseUnavailable(error);
+    });
+    try {
+      return await task((work, options) => runTransaction(client, work, options));
+    } finally {
+      client.release();
+    }
+  }
+
   return {
     name: 'postgres',
-
-    async transaction(work, options) {
-      const client = await pool.connect().catch((error) => {
-        throw new DatabaseUnavailable(error);
-      });
-      try {
-        return await runTransaction(client, work, options);
-      } finally {
-        client.release();
-      }
-    },
+    transaction: (work, options) => onOneConnection((transaction) => transaction(work, options)),
+    onOneConnection,
 
     async listen(channel, onPayload, onResume) {
       listeners.push(await keepListening(config, log, { channel, onPayload, onResume }));

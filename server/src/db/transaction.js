@@ -3,6 +3,9 @@ import { PgDialect } from 'drizzle-orm/pg-core';
 import { DatabaseUnavailable } from './errors.js';
 import { valueParsers } from './values.js';
 
+/** How long a transaction waits for a connection. It must outlast the queue when booking opens. */
+export const LONGEST_WAIT_MS = 30_000;
+
 // Shared, because a dialect remembers each column's SQL name.
 const dialect = new PgDialect({ casing: 'snake_case' });
 
@@ -46,10 +49,10 @@ async function commit(client) {
 /** Runs `work` in one transaction on a pipelining node-postgres client that nobody else is using. */
 export async function runTransaction(client, work, options) {
   let open = true;
-  const db = handleFor(({ name, text, rowMode }, values) => {
+  const db = handleFor(({ name, text, rowMode, parsers = valueParsers }, values) => {
     // By now the connection may be serving another club's request.
     if (!open) throw new Error('This transaction has ended. Is an await missing?');
-    return sendBatched(client, { name, text, rowMode, values, types: valueParsers });
+    return sendBatched(client, { name, text, rowMode, values, types: parsers });
   });
 
   sendBatched(client, beginStatement(options)).catch(() => {

@@ -1,0 +1,56 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { setTimeout as pause } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+
+const MAIN = fileURLToPath(new URL('../../server/src/main.js', import.meta.url));
+const POLL_MS = 50;
+
+const running = new Set();
+process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
+
+export async function freePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Starts Node with no settings but `env`. `ended` resolves to `{ code, signal, stdout, stderr }`. */
+export function startNode(args, env) {
+  const child = spawn(process.execPath, args, { env, stdio: ['ignore', 'pipe', 'pipe'] });
+  running.add(child);
+  const output = { stdout: '', stderr: '' };
+  for (const name of Object.keys(output)) {
+    child[name].setEncoding('utf8').on('data', (text) => (output[name] += text));
+  }
+  const ended = once(child, 'close').then(([code, signal]) => {
+    running.delete(child);
+    return { code, signal, ...output };
+  });
+  const endWith = (signal) => {
+    child.kill(signal);
+    return ended;
+  };
+  return { child, output, ended, stop: () => endWith('SIGTERM'), kill: () => endWith('SIGKILL') };
+}
+
+/** Runs `hatstand ...args` to its end. */
+export function runHatstand(args, env = {}) {
+  return startNode([MAIN, ...args], env).ended;
+}
+
+/** The real server in a process of its own, once it answers. `env` names its database and SMTP_URL. */
+export async function startServerProcess(env) {
+  const port = env.PORT ?? (await freePort());
+  const url = `http://127.0.0.1:${port}`;
+  const server = startNode([MAIN], { ...env, PORT: String(port) });
+  // The port may since have gone to another test's server, so only our own child's word counts.
+  while (!server.output.stdout.includes(url)) {
+    const end = await Promise.race([server.ended, pause(POLL_MS)]);
+    if (end) throw new Error(`The server ended with ${end.code ?? end.signal}: ${end.stderr}${end.stdout}`);
+  }
+  return { ...server, url };
+}
