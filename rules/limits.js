@@ -3,6 +3,7 @@ const KB = 1024;
 export const LIMITS = {
   jsonBytes: 256 * KB,
   frameBytes: 16 * KB,
+  framesInTenSeconds: 150,
   importBytes: 2 * KB * KB,
   importRows: 5000,
   usualPage: 50,

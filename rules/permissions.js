@@ -59,6 +59,10 @@ export const PERMISSIONS = {
 /** Whether a role may take the action on anything at all. */
 export const roleAllows = (role, action) => PERMISSIONS[action][role] !== undefined;
 
+/** Whether any role's answer depends on the thing acted on. */
+export const dependsOnSubject = (action) =>
+  ROLES.some((role) => roleAllows(role, action) && PERMISSIONS[action][role] !== yes);
+
 /** Whether a caller, `{ role, user }`, may take the action on this subject. */
 export const may = ({ role, user }, action, subject) =>
   PERMISSIONS[action][role]?.holds(subject, user) ?? false;

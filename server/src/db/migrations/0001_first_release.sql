@@ -1,0 +1,137 @@
+CREATE TABLE "access_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"sign_in_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "access_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "credentials" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"password_hash" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "credentials" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"device_name" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_used_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_ins" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "threads" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid,
+	CONSTRAINT "threads_in_club" UNIQUE("id","club_id")
+);
+--> statement-breakpoint
+ALTER TABLE "threads" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "clubs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"join_code" text NOT NULL,
+	"join_by_code" boolean DEFAULT true NOT NULL,
+	"currency" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"platform_fee_flat" integer NOT NULL,
+	"payment_instructions" text DEFAULT '' NOT NULL,
+	"refund_policy" text DEFAULT '' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"closed_at" timestamp with time zone,
+	CONSTRAINT "clubs_join_code" UNIQUE("join_code")
+);
+--> statement-breakpoint
+ALTER TABLE "clubs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key_hash" text NOT NULL,
+	"body_hash" text NOT NULL,
+	"sealed_result" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_hash_pk" PRIMARY KEY("user_id","key_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "club_members" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"person_ref" uuid NOT NULL,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	"joined_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "club_members_in_club" UNIQUE("id","club_id"),
+	CONSTRAINT "club_members_person" UNIQUE("person_ref","club_id")
+);
+--> statement-breakpoint
+ALTER TABLE "club_members" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "people" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"guardian_id" uuid,
+	"date_of_birth" date
+);
+--> statement-breakpoint
+ALTER TABLE "people" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"verified" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"category" text NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"venue" text NOT NULL,
+	"capacity" integer NOT NULL,
+	"price" integer NOT NULL,
+	"coach_id" uuid,
+	"status" text NOT NULL,
+	"repeat_id" uuid,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_in_club" UNIQUE("id","club_id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_subject" FOREIGN KEY ("subject_id","club_id") REFERENCES "public"."sessions"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "club_members" ADD CONSTRAINT "club_members_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "club_members" ADD CONSTRAINT "club_members_person_ref_people_id_fk" FOREIGN KEY ("person_ref") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "people" ADD CONSTRAINT "people_guardian_id_people_id_fk" FOREIGN KEY ("guardian_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_id_people_id_fk" FOREIGN KEY ("id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_coach_id_people_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_coach" FOREIGN KEY ("coach_id","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "access_tokens_sign_in" ON "access_tokens" USING btree ("sign_in_id");--> statement-breakpoint
+CREATE INDEX "access_tokens_expiry" ON "access_tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "threads_by_subject" ON "threads" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "club_members_by_role" ON "club_members" USING btree ("club_id","status","role");--> statement-breakpoint
+CREATE INDEX "people_guardian" ON "people" USING btree ("guardian_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("club_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_by_coach" ON "sessions" USING btree ("coach_id","starts_at");--> statement-breakpoint
+CREATE POLICY "this_club" ON "threads" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("threads"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "clubs" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("clubs"."id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "own" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("idempotency_keys"."user_id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "club_members" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("club_members"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "club_or_own_family" ON "people" AS PERMISSIVE FOR SELECT TO "hatstand_club" USING ("people"."id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid) or "people"."guardian_id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid) or exists (select from club_members where person_ref = "people"."id"));--> statement-breakpoint
+CREATE POLICY "club_or_self" ON "users" AS PERMISSIVE FOR SELECT TO "hatstand_club" USING ("users"."id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid) or exists (select from club_members where person_ref = "users"."id"));--> statement-breakpoint
+CREATE POLICY "this_club" ON "sessions" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("sessions"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));

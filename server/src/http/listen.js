@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { isIPv6 } from 'node:net';
+import { OperatorError } from '../db/errors.js';
+
+// Longer than a proxy's usual 60 s, so that the proxy is the one to close an idle connection.
+const KEEP_ALIVE_MS = 65_000;
+const FINISH_WITHIN_MS = 10_000;
+const IDLE_CHECK_MS = 50;
+const BACKLOG = 4096;
+
+const stillStarting = (request, response) => response.writeHead(503, { 'Retry-After': 1 }).end();
+
+/** Takes the port. The address is known only now, and the app needs it, so the app follows by `serve`. */
+export async function listen({ host, port }) {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, stillStarting);
+  await once(server.listen({ host, port, backlog: BACKLOG }), 'listening').catch(({ code }) => {
+    const reason = code === 'EADDRINUSE' ? 'another program is using it' : code;
+    throw new OperatorError(`Cannot listen on ${host} port ${port}: ${reason}. Check HOST and PORT.`);
+  });
+
+  return {
+    server,
+    url: `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`,
+    serve: (app) => server.off('request', stillStarting).on('request', app),
+
+    async close() {
+      if (!server.listening) return;
+      const closeIdle = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS);
+      const giveUp = setTimeout(() => server.closeAllConnections(), FINISH_WITHIN_MS);
+      await once(server.close(), 'close');
+      clearInterval(closeIdle);
+      clearTimeout(giveUp);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { asc, desc, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { day, id, instant } from '#rules/schemas/common.js';
+import { invalid } from '../refusals.js';
+
+const SCHEMAS = {
+  uuid: id,
+  text: z.string().regex(/^[^\0]*$/),
+  integer: z.int32(),
+  bigint: z.int(),
+  date: day,
+  'timestamp with time zone': instant,
+};
+
+const row = (parts) => sql`(${sql.join(parts, sql`, `)})`;
+
+/**
+ * Pages a list by its sort keys, so that a late page costs no more than the first. `keys` maps fields of
+ * a row to their columns, or to `[expression, sqlType]`. Together they must tell any two rows apart.
+ */
+export function pagedBy(keys, { descending = false } = {}) {
+  const fields = Object.keys(keys);
+  const typed = Object.values(keys).map((key) => (Array.isArray(key) ? key : [key, key.getSQLType()]));
+  const columns = typed.map(([column]) => column);
+  const cursor = z.tuple(typed.map(([, type]) => SCHEMAS[type]));
+
+  /** The keys of the last row of the page before. */
+  function read(after) {
+    try {
+      return cursor.parse(JSON.parse(Buffer.from(after, 'base64url')));
+    } catch {
+      throw invalid({ after: 'Use the `next` of the page before' });
+    }
+  }
+
+  /** A condition: the row comes after these values or placeholders. */
+  const beyond = (values) =>
+    sql`${row(columns)} ${sql.raw(descending ? '<' : '>')} ${row(values.map((value) => sql`${value}`))}`;
+
+  return {
+    read,
+    beyond,
+    order: columns.map((column) => (descending ? desc : asc)(column)),
+    after: (after) => (after ? beyond(read(after)) : undefined),
+
+    /** Makes `{ items, next }` from a query that asked for `limit + 1` rows. */
+    page(rows, limit) {
+      if (rows.length <= limit) return { items: rows, next: null };
+      const lastKeys = fields.map((field) => rows[limit - 1][field]);
+      return {
+        items: rows.slice(0, limit),
+        next: Buffer.from(JSON.stringify(lastKeys)).toString('base64url'),
+      };
+    },
+  };
+}
