@@ -4,7 +4,8 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { OperatorError } from './errors.js';
 
 // Drizzle's own record of what has run, so that drizzle-kit agrees with us.
-const RECORD = sql`drizzle.__drizzle_migrations`;
+const RECORD_NAME = 'drizzle.__drizzle_migrations';
+const RECORD = sql.raw(RECORD_NAME);
 
 /** This release's migrations, oldest first. */
 export function readMigrations() {
@@ -13,6 +14,8 @@ export function readMigrations() {
 
 /** How many migrations the database has had. */
 export async function schemaVersion(db) {
+  const found = await db.execute(sql`select where to_regclass(${RECORD_NAME}) is not null`);
+  if (found.rows.length === 0) return 0;
   const { rows } = await db.execute(sql`select count(*) as version from ${RECORD}`);
   return rows[0].version;
 }
