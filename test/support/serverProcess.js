@@ -46,9 +46,9 @@ export function runHatstand(args, env = {}) {
 export async function startServerProcess(env) {
   const port = env.PORT ?? (await freePort());
   const url = `http://127.0.0.1:${port}`;
-  const server = startNode([MAIN], { ...env, PORT: String(port) });
+  const server = startNode([MAIN], { ...env, PORT: String(port), LOG_LEVEL: 'info' });
   // The port may since have gone to another test's server, so only our own child's word counts.
-  while (!server.output.stdout.includes(url)) {
+  while (!server.output.stdout.includes('"listening"')) {
     const end = await Promise.race([server.ended, pause(POLL_MS)]);
     if (end) throw new Error(`The server ended with ${end.code ?? end.signal}: ${end.stderr}${end.stdout}`);
   }

@@ -6,6 +6,9 @@ export default {
   summary: 'save the whole database to a file, even while the server runs',
   arguments: { '<file>': 'where to save the backup' },
 
+  // The first step of an upgrade, so it must work before the migrations have run.
+  anySchema: true,
+
   job: ({ database, emit }) => dumpDatabase(database, emit),
 
   async run({ runJob }, file) {

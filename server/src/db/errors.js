@@ -3,6 +3,7 @@ import { DatabaseError } from 'pg';
 
 const SERIALISATION_FAILURE = '40001';
 const DEADLOCK = '40P01';
+const INSUFFICIENT_PRIVILEGE = '42501';
 // PostgreSQL quotes the offending value in the message of every error of this class.
 const DATA_EXCEPTION_CLASS = '22';
 
@@ -33,6 +34,10 @@ function driverError(error) {
 export function violates(error, constraintName) {
   const cause = driverError(error);
   return cause instanceof DatabaseError && cause.constraint === constraintName;
+}
+
+export function lacksRight(error) {
+  return driverError(error).code === INSUFFICIENT_PRIVILEGE;
 }
 
 export function isUnavailable(error) {

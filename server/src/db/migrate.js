@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { OperatorError } from './errors.js';
+import { explainingRights } from './rights.js';
 
 // Drizzle's own record of what has run, so that drizzle-kit agrees with us.
 const RECORD_NAME = 'drizzle.__drizzle_migrations';
@@ -25,12 +26,7 @@ export async function lockSchema(db) {
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('hatstand schema'))`);
 }
 
-/**
- * Applies those of `migrations` that the database has not had, inside the caller's transaction.
- * Drizzle's migrator takes no lock and commits by itself, and a restore must be able to undo it.
- */
-export async function migrate(db, migrations) {
-  await lockSchema(db);
+async function applyMissing(db, migrations) {
   await db.execute(sql`create schema if not exists drizzle`);
   await db.execute(
     sql`create table if not exists ${RECORD} (id serial primary key, hash text not null, created_at bigint)`,
@@ -43,4 +39,13 @@ export async function migrate(db, migrations) {
     for (const statement of statements) await db.execute(sql.raw(statement));
     await db.execute(sql`insert into ${RECORD} (hash, created_at) values (${hash}, ${folderMillis})`);
   }
+}
+
+/**
+ * Applies those of `migrations` that the database has not had, inside the caller's transaction.
+ * Drizzle's migrator takes no lock and commits by itself, and a restore must be able to undo it.
+ */
+export async function migrate(db, migrations) {
+  await lockSchema(db);
+  await explainingRights(db, () => applyMissing(db, migrations));
 }
