@@ -44,7 +44,7 @@ export function runHatstand(args, env = {}) {
 
 /** The real server in a process of its own, once it answers. `env` names its database and SMTP_URL. */
 export async function startServerProcess(env) {
-  const port = env.PORT ?? (await freePort());
+  const port = Number(env.PORT) || (await freePort());
   const url = `http://127.0.0.1:${port}`;
   const server = startNode([MAIN], { ...env, PORT: String(port), LOG_LEVEL: 'info' });
   // The port may since have gone to another test's server, so only our own child's word counts.
