@@ -7,6 +7,8 @@ const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean)
 
 const webAddress = z.url({ protocol: /^https?$/, abort: true, error: 'must be an http or https address' });
 
+const path = z.string().transform((text) => resolve(text));
+
 const PORT_RANGE = 'must be a number from 0 to 65535';
 
 // `35` is for every currency; `GBP=35,JPY=50` names each.
@@ -34,10 +36,7 @@ export const SETTINGS = {
     .transform((address) => new URL(address).origin)
     .optional(),
   TRUST_PROXY: proxies.default(0),
-  DATA_DIR: z
-    .string()
-    .default('data')
-    .transform((path) => resolve(path)),
+  DATA_DIR: path.prefault('data'),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -49,12 +48,10 @@ export const SETTINGS = {
     .refine((parts) => parts.every((part) => email.safeParse(part).success), 'must list e-mail addresses')
     .pipe(z.array(email))
     .optional(),
-  PAYMENT_ADAPTER: z
-    .string()
-    .transform((path) => resolve(path))
-    .optional(),
+  PAYMENT_ADAPTER: path.optional(),
   PUSH_GATEWAY_URL: webAddress.transform((address) => address.replace(/\/+$/, '')).optional(),
-  APP_ID: z.string().default('app.hatstand'),
+  WEB_APP_DIR: path.optional(),
+  APP_ID: z.string().default('org.hatstand.app'),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERTIFICATES: list.optional(),
   LOG_LEVEL: z

@@ -11,6 +11,9 @@ export function movableClock() {
     set(moment) {
       ahead = new Date(moment) - Date.now();
     },
+    reset() {
+      ahead = 0;
+    },
     /** The moment this long from now, as ISO text. */
     after: (duration) => new Date(Date.now() + ahead + milliseconds(duration)).toISOString(),
   });

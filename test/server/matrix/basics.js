@@ -1,0 +1,7 @@
+import { ANYONE, VERIFIED } from '../../support/matrix.js';
+
+export default [
+  { route: 'GET /health', allowed: ANYONE },
+  { event: 'auth', allowed: VERIFIED },
+  { event: 'ping', allowed: VERIFIED },
+];
