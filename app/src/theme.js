@@ -92,6 +92,8 @@ export const space = {
 export const shadows = {
   card: { boxShadow: '0 1px 4px rgba(30, 58, 95, 0.1)' },
   raised: { boxShadow: '0 6px 20px rgba(12, 24, 41, 0.26)' },
+  focused: { boxShadow: `0 0 0 1px ${colours.navy}, 0 0 0 4px ${tones.info.edge}` },
+  invalid: { boxShadow: `0 0 0 1px ${colours.bad}, 0 0 0 4px ${tones.bad.edge}` },
 };
 
 export const paperTheme = {

@@ -1,7 +1,14 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import glyphs from '../../assets/generated/glyphs.json';
+import font from '../../assets/generated/icons.ttf';
 import { colours } from '../theme';
 
-/** Decoration only: the words beside it, or its control's label, say what it means. */
+const Glyph = createIconSet(glyphs, 'hatstand-icons', font);
+
+/**
+ * Decoration only: the words beside it, or its control's label, say what it means.
+ * `name` is any MaterialCommunityIcons name, written whole in the source so that iconFont.js finds it.
+ */
 export function Icon({ name, size = 22, colour = 'navy', style }) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colours[colour]} style={style} />;
+  return <Glyph aria-hidden name={name} size={size} color={colours[colour]} style={style} />;
 }
