@@ -91,7 +91,7 @@ export default defineConfig([
     },
   },
   // Metro and Jest find these modules by their own settings, and fail when one is missing.
-  { files: APP_CODE, rules: { 'import/no-unresolved': ['error', { ignore: ['^[^.]'] }] } },
+  { files: APP_CODE, rules: { 'import/no-unresolved': ['error', { ignore: ['^[^.]', '/generated/'] }] } },
   { files: APP_CODE, languageOptions: { globals: { ErrorUtils: 'readonly' } } },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
 ]);

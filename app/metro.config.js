@@ -1,5 +1,6 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { makeIconFont } = require('./iconFont');
 
 const ROOT = path.dirname(__dirname);
 const RULES = path.join(ROOT, 'rules');
@@ -34,6 +35,8 @@ function resolveRequest(context, name, platform) {
   }
   return found;
 }
+
+makeIconFont();
 
 const config = getDefaultConfig(__dirname);
 

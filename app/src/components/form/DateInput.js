@@ -87,7 +87,12 @@ export function DateInput({ ref, mode, label, value, onChange, min, max, optiona
         />
       </View>
       {optional && value && !disabled ? (
-        <IconButton icon="close-circle" label={`Clear ${label}`} colour="quiet" onPress={() => onChange('')} />
+        <IconButton
+          icon="close-circle"
+          label={`Clear ${label}`}
+          colour="quiet"
+          onPress={() => onChange('')}
+        />
       ) : null}
       <Sheet
         visible={draft}

@@ -11,7 +11,19 @@ const ATTRIBUTES = {
 };
 
 /** The browser's own date input. */
-export function DateInput({ ref, mode, label, noteId, value, onChange, onEnter, min, max, invalid, disabled }) {
+export function DateInput({
+  ref,
+  mode,
+  label,
+  noteId,
+  value,
+  onChange,
+  onEnter,
+  min,
+  max,
+  invalid,
+  disabled,
+}) {
   const [focused, setFocused] = useState(false);
   return (
     <View style={inputBox({ focused, invalid, disabled })}>

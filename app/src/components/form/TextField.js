@@ -15,7 +15,11 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
 /** One line of text, with an `icon` before it if given. */
 export function TextField({ name, label, hint, optional, icon, read = asTyped, write = String, ...input }) {
-  const { inputRef, noteId, text, error, onChangeText, onEnter } = useTextOf(name, { read, write, typed: true });
+  const { inputRef, noteId, text, error, onChangeText, onEnter } = useTextOf(name, {
+    read,
+    write,
+    typed: true,
+  });
   // Phones read submitBehavior and browsers read blurOnSubmit.
   const enter = { onSubmitEditing: onEnter, submitBehavior: 'submit', blurOnSubmit: false };
   return (
@@ -42,7 +46,9 @@ export function ParagraphField(props) {
 
 /** For someone else's address, pass `autoComplete="off"`. */
 export function EmailField(props) {
-  return <TextField name="email" label="E-mail" inputMode="email" autoComplete="email" {...VERBATIM} {...props} />;
+  return (
+    <TextField name="email" label="E-mail" inputMode="email" autoComplete="email" {...VERBATIM} {...props} />
+  );
 }
 
 /** `isNew` tells a password manager to offer a new password, and not to fill in the old one. */
