@@ -47,6 +47,41 @@ CREATE TABLE "clubs" (
 );
 --> statement-breakpoint
 ALTER TABLE "clubs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "device_preferences" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"device_id" text NOT NULL,
+	"platform" text NOT NULL,
+	"reminders" boolean NOT NULL,
+	"chat" boolean NOT NULL,
+	"announcements" boolean NOT NULL,
+	"changes" boolean NOT NULL,
+	"lead_hours" integer NOT NULL,
+	"all_off" boolean NOT NULL,
+	"saved_last" boolean NOT NULL,
+	"seen_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "device_preferences_device" UNIQUE("user_id","device_id")
+);
+--> statement-breakpoint
+ALTER TABLE "device_preferences" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "mail_subscriptions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"key" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"subscribed" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "mail_subscriptions_key" UNIQUE("key")
+);
+--> statement-breakpoint
+ALTER TABLE "mail_subscriptions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token" text NOT NULL,
+	"sign_in_id" uuid NOT NULL,
+	"preference_id" uuid NOT NULL,
+	CONSTRAINT "push_tokens_token" UNIQUE("token"),
+	CONSTRAINT "push_tokens_device" UNIQUE("preference_id")
+);
+--> statement-breakpoint
+ALTER TABLE "push_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key_hash" text NOT NULL,
@@ -69,6 +104,22 @@ CREATE TABLE "club_members" (
 );
 --> statement-breakpoint
 ALTER TABLE "club_members" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "outbox" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"lane" text NOT NULL,
+	"kind" text NOT NULL,
+	"data" jsonb NOT NULL,
+	"from_club_id" uuid,
+	"user_id" uuid,
+	"email" text,
+	"push_token_id" uuid,
+	"queued_at" timestamp with time zone NOT NULL,
+	"due_at" timestamp with time zone,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"failure" text
+);
+--> statement-breakpoint
+ALTER TABLE "outbox" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "people" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -111,9 +162,16 @@ ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREI
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_subject" FOREIGN KEY ("subject_id","club_id") REFERENCES "public"."sessions"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_preferences" ADD CONSTRAINT "device_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mail_subscriptions" ADD CONSTRAINT "mail_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_preference_id_device_preferences_id_fk" FOREIGN KEY ("preference_id") REFERENCES "public"."device_preferences"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_members" ADD CONSTRAINT "club_members_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_members" ADD CONSTRAINT "club_members_person_ref_people_id_fk" FOREIGN KEY ("person_ref") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outbox" ADD CONSTRAINT "outbox_from_club_id_clubs_id_fk" FOREIGN KEY ("from_club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outbox" ADD CONSTRAINT "outbox_push_token_id_push_tokens_id_fk" FOREIGN KEY ("push_token_id") REFERENCES "public"."push_tokens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "people" ADD CONSTRAINT "people_guardian_id_people_id_fk" FOREIGN KEY ("guardian_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_id_people_id_fk" FOREIGN KEY ("id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -123,8 +181,13 @@ CREATE INDEX "access_tokens_sign_in" ON "access_tokens" USING btree ("sign_in_id
 CREATE INDEX "access_tokens_expiry" ON "access_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "threads_by_subject" ON "threads" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "push_tokens_sign_in" ON "push_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "club_members_by_role" ON "club_members" USING btree ("club_id","status","role");--> statement-breakpoint
+CREATE INDEX "outbox_due" ON "outbox" USING btree ("lane","due_at");--> statement-breakpoint
+CREATE INDEX "outbox_user" ON "outbox" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "outbox_email" ON "outbox" USING btree ("email") WHERE "outbox"."email" is not null;--> statement-breakpoint
+CREATE INDEX "outbox_push_token" ON "outbox" USING btree ("push_token_id");--> statement-breakpoint
 CREATE INDEX "people_guardian" ON "people" USING btree ("guardian_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("club_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_by_coach" ON "sessions" USING btree ("coach_id","starts_at");--> statement-breakpoint
