@@ -3,6 +3,7 @@ import { cpSync, existsSync } from 'node:fs';
 import { mkdtemp, open, readFile, rename, rm } from 'node:fs/promises';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
 import { waitForLock } from 'fs-native-extensions';
 import { Client } from 'pg';
 import pino from 'pino';
@@ -16,6 +17,21 @@ export function databaseOptions(env) {
   return { databaseUrl: env.DATABASE_URL, dataDir: env.DATA_DIR, log: pino({ enabled: false }) };
 }
 
+/** Runs SQL text in a transaction of its own, and gives the rows if it is one statement. */
+export function runSql(database, text) {
+  return database.transaction(async (db) => (await db.execute(sql.raw(text))).rows);
+}
+
+/** Gives `task` the migrated database that `env` names, and closes it afterwards. */
+export async function withDatabase(env, task) {
+  const database = await openDatabase(databaseOptions(env));
+  try {
+    return await task(database);
+  } finally {
+    await database.close();
+  }
+}
+
 // Making and migrating a database takes seconds, so tests copy one made once for these migrations.
 async function templateKey() {
   const { dependencies } = JSON.parse(await readFile(new URL('../../package.json', import.meta.url)));
@@ -23,10 +39,7 @@ async function templateKey() {
   return createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 16);
 }
 
-async function migrateOnce(env) {
-  const database = await openDatabase(databaseOptions(env));
-  await database.close();
-}
+const migrateOnce = (env) => withDatabase(env, () => {});
 
 /** An embedded database that has never been opened. */
 export async function emptyFolder() {

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
@@ -40,6 +41,14 @@ export function startNode(args, env) {
 /** Runs `hatstand ...args` to its end. */
 export function runHatstand(args, env = {}) {
   return startNode([MAIN, ...args], env).ended;
+}
+
+/** Checks that `hatstand ...args` fails with one line, which fits `reason`, and prints nothing else. */
+export async function assertRefused(args, env, reason) {
+  const { code, stdout, stderr } = await runHatstand(args, env);
+  assert.match(stderr, reason);
+  assert.match(stderr, /^.+\n$/);
+  assert.deepEqual({ code, stdout }, { code: 1, stdout: '' });
 }
 
 /** The real server in a process of its own, once it answers. `env` names its database and SMTP_URL. */
