@@ -38,9 +38,11 @@ export function startNode(args, env) {
   return { child, output, ended, stop: () => endWith('SIGTERM'), kill: () => endWith('SIGKILL') };
 }
 
+export const startHatstandProcess = (args, env) => startNode([MAIN, ...args], env);
+
 /** Runs `hatstand ...args` to its end. */
 export function runHatstand(args, env = {}) {
-  return startNode([MAIN, ...args], env).ended;
+  return startHatstandProcess(args, env).ended;
 }
 
 /** Checks that `hatstand ...args` fails with one line, which fits `reason`, and prints nothing else. */
@@ -55,7 +57,7 @@ export async function assertRefused(args, env, reason) {
 export async function startServerProcess(env) {
   const port = Number(env.PORT) || (await freePort());
   const url = `http://127.0.0.1:${port}`;
-  const server = startNode([MAIN], { ...env, PORT: String(port), LOG_LEVEL: 'info' });
+  const server = startHatstandProcess([], { ...env, PORT: String(port), LOG_LEVEL: 'info' });
   // The port may since have gone to another test's server, so only our own child's word counts.
   while (!server.output.stdout.includes('"listening"')) {
     const end = await Promise.race([server.ended, pause(POLL_MS)]);
