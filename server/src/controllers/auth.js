@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import {
+  forgottenPassword,
+  mailedCode,
+  passwordReset,
+  registration,
+  signInDetails,
+  signingInDevice,
+  signInRenewal,
+  userReply,
+} from '#rules/schemas/accounts.js';
+import { out } from '#rules/schemas/common.js';
+import { withNetwork } from '../http/network.js';
+import { clearRefreshCookie, readRefreshCookie, setRefreshCookie } from '../http/refreshCookie.js';
+import { resetByCode, sendResetCode, signInByPassword } from '../services/accounts/passwords.js';
+import { register, resendVerification, verifyAddress } from '../services/accounts/registration.js';
+import { endSignIns, renewSignIn, SIGN_IN_LASTS } from '../services/accounts/signIns.js';
+
+const signedIn = z.object({ token: out.text, refreshToken: out.text.optional(), user: userReply });
+
+/** Puts the refresh token that `handle` gives in a cookie instead of the reply, if the caller asked. */
+const orAsCookie = (handle) => async (call, input, channel) => {
+  const result = await handle(call, input, channel);
+  if (!input.body.cookie) return result;
+  setRefreshCookie(call.settings, channel.response, result.refreshToken, SIGN_IN_LASTS);
+  return { ...result, refreshToken: undefined };
+};
+
+const wayIn = (details, signIn) => ({
+  scope: 'public',
+  steps: true,
+  body: details.extend(signingInDevice.shape),
+  reply: signedIn,
+  handle: orAsCookie(withNetwork(signIn)),
+});
+
+export default [
+  {
+    route: 'POST /auth/register',
+    summary: 'Make an account, sign in to it, and mail a code to verify its address',
+    status: 201,
+    ...wayIn(registration, register),
+  },
+  { route: 'POST /auth/login', summary: 'Sign in', ...wayIn(signInDetails, signInByPassword) },
+  {
+    route: 'POST /auth/verify',
+    summary: "Verify the account's address with the mailed code",
+    scope: 'unverified',
+    steps: true,
+    body: mailedCode,
+    reply: userReply,
+    handle: withNetwork(verifyAddress),
+  },
+  {
+    route: 'POST /auth/resend',
+    summary: "Mail a new code to verify the account's address",
+    scope: 'unverified',
+    reply: null,
+    handle: withNetwork(resendVerification),
+  },
+  {
+    route: 'POST /auth/refresh',
+    summary: 'Exchange a refresh token for a new token and refresh token',
+    scope: 'public',
+    steps: true,
+    body: signInRenewal,
+    reply: signedIn,
+    handle: orAsCookie((steps, { body }, { request }) =>
+      renewSignIn(steps, body.cookie ? readRefreshCookie(steps.settings, request) : body.refreshToken),
+    ),
+  },
+  {
+    route: 'POST /auth/logout',
+    summary: 'Sign this device out',
+    scope: 'unverified',
+    reply: null,
+    async handle(call, input, { request, response }) {
+      await endSignIns(call, call.user.id, { only: call.signInId });
+      // By now another tab may have signed someone else in.
+      if (readRefreshCookie(call.settings, request)?.startsWith(call.signInId)) {
+        clearRefreshCookie(call.settings, response);
+      }
+    },
+  },
+  {
+    route: 'POST /auth/forgot',
+    summary: 'Mail a code to reset the password, if the address has an account',
+    scope: 'public',
+    body: forgottenPassword,
+    reply: null,
+    handle: withNetwork(sendResetCode),
+  },
+  {
+    route: 'POST /auth/reset',
+    summary: 'Choose a new password with the mailed code, end every other sign-in, and sign in',
+    ...wayIn(passwordReset, resetByCode),
+  },
+];

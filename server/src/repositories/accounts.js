@@ -1,0 +1,48 @@
+import { eq } from 'drizzle-orm';
+import { credentials } from '../db/schema/accounts.js';
+import { people, users } from '../db/schema/people.js';
+
+const USER = { id: users.id, name: people.name, email: users.email, verified: users.verified };
+
+const named = ({ id, email }) => (id ? eq(users.id, id) : eq(users.email, email));
+
+/** The `{ user, passwordHash }` with this `{ id }` or `{ email }`. */
+export async function findAccount({ db }, which) {
+  const [account] = await db
+    .select({ user: USER, passwordHash: credentials.passwordHash })
+    .from(users)
+    .innerJoin(people, eq(people.id, users.id))
+    .innerJoin(credentials, eq(credentials.userId, users.id))
+    .where(named(which));
+  return account;
+}
+
+/** Waits for any other change to the account, then reads it in a second statement, to see that change whole. */
+export async function lockAccount(call, which) {
+  const [user] = await call.db.select({ id: users.id }).from(users).where(named(which)).for('no key update');
+  return user && findAccount(call, user);
+}
+
+export async function addAccount({ db, now }, { name, email, passwordHash }) {
+  const [{ id }] = await db.insert(people).values({ name }).returning({ id: people.id });
+  await db.insert(users).values({ id, email, createdAt: now });
+  await db.insert(credentials).values({ userId: id, passwordHash });
+  return { id, name, email, verified: false };
+}
+
+export async function setVerifiedAddress({ db }, userId, email) {
+  await db.update(users).set({ email, verified: true }).where(eq(users.id, userId));
+}
+
+export async function setName({ db }, userId, name) {
+  await db.update(people).set({ name }).where(eq(people.id, userId));
+}
+
+export async function setPasswordHash({ db }, userId, passwordHash) {
+  await db.update(credentials).set({ passwordHash }).where(eq(credentials.userId, userId));
+}
+
+/** Foreign keys delete or blank every other row that names the user or their dependants. */
+export async function eraseAccount({ db }, userId) {
+  await db.delete(people).where(eq(people.id, userId));
+}

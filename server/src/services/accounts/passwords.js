@@ -1,0 +1,88 @@
+import { invalid, Refusal } from '../../refusals.js';
+import {
+  findAccount,
+  lockAccount,
+  setPasswordHash,
+  setVerifiedAddress,
+} from '../../repositories/accounts.js';
+import { deleteCodesOf } from '../../repositories/codes.js';
+import { limitGuesses, restoreAllowances, spend } from '../rateLimits.js';
+import { allowMailTo, checkCode, mailCode, makeCode, redeemCode } from './codes.js';
+import {
+  codesFromNetwork,
+  passwordsForAddress,
+  passwordsForAddressFromNetwork,
+  passwordsFromNetwork,
+  passwordsFromSignIn,
+} from './limits.js';
+import { hashNewPassword, isPasswordOf } from './passwordHashes.js';
+import { endSignIns, startSignIn } from './signIns.js';
+
+const wrongDetails = () => new Refusal(401, 'wrong_details', "That e-mail address or password isn't right");
+
+const guessesAt = (email, network) => [
+  passwordsForAddress(email),
+  passwordsForAddressFromNetwork(email, network),
+];
+
+/** The account with this `{ id }` or `{ email }`, if the password is its own. */
+const unlock = (steps, which, password, allowances) =>
+  limitGuesses(steps, allowances, async () => {
+    const account = await steps.transaction((call) => findAccount(call, which), { readOnly: true });
+    return (await isPasswordOf(account, password)) ? account : undefined;
+  });
+
+export async function signInByPassword(steps, { email, password, deviceName, network }) {
+  const allowances = [passwordsFromNetwork(network), ...guessesAt(email, network)];
+  const checked = await unlock(steps, { email }, password, allowances);
+  if (!checked) throw wrongDetails();
+  return steps.transaction(async (call) => {
+    // The password may have been reset while it was being checked.
+    const account = await lockAccount(call, { email });
+    if (account?.passwordHash !== checked.passwordHash) throw wrongDetails();
+    return startSignIn(call, account.user, deviceName);
+  });
+}
+
+/** For a signed-in call that asks for the password again. A wrong one is bad input: a 401 would sign them out. */
+export async function demandPassword(steps, password, field = 'password') {
+  const account = await unlock(steps, { id: steps.user.id }, password, [passwordsFromSignIn(steps.signInId)]);
+  if (!account) throw invalid({ [field]: "That isn't your password" });
+}
+
+/** Ends everything that someone who knew the old password could have set up. */
+async function replacePassword(call, userId, passwordHash) {
+  await lockAccount(call, { id: userId });
+  await setPasswordHash(call, userId, passwordHash);
+  await endSignIns(call, userId, { except: call.signInId });
+  await deleteCodesOf(call, userId);
+}
+
+export async function replaceOwnPassword(steps, { currentPassword, newPassword }) {
+  await demandPassword(steps, currentPassword, 'currentPassword');
+  const passwordHash = await hashNewPassword(newPassword, 'newPassword');
+  await steps.transaction((call) => replacePassword(call, call.user.id, passwordHash));
+}
+
+/** Answers, counts and later refuses in the same way whether or not the address has an account. */
+export async function sendResetCode(call, { email, network }) {
+  await spend(call, [codesFromNetwork(network)]);
+  await allowMailTo(call, email);
+  const account = await lockAccount(call, { email });
+  if (account) await mailCode(call, 'reset', account.user);
+  else await makeCode(call, { purpose: 'reset', address: email });
+}
+
+export async function resetByCode(steps, { email, code, password, deviceName, network }) {
+  const attempt = { purpose: 'reset', address: email, code, network };
+  // A hash is dear, so a wrong code never gets one.
+  await checkCode(steps, attempt);
+  const passwordHash = await hashNewPassword(password);
+  return redeemCode(steps, attempt, async (call, { userId }) => {
+    await replacePassword(call, userId, passwordHash);
+    await setVerifiedAddress(call, userId, email);
+    await restoreAllowances(call, guessesAt(email, network));
+    const { user } = await findAccount(call, { id: userId });
+    return startSignIn(call, user, deviceName);
+  });
+}
