@@ -49,6 +49,20 @@ CREATE TABLE "threads" (
 );
 --> statement-breakpoint
 ALTER TABLE "threads" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "log_entries" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigserial NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"person_ref" uuid,
+	"invitation_id" uuid,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	CONSTRAINT "log_entries_in_club" UNIQUE("id","club_id")
+);
+--> statement-breakpoint
+ALTER TABLE "log_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "clubs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -111,12 +125,32 @@ CREATE TABLE "idempotency_keys" (
 );
 --> statement-breakpoint
 ALTER TABLE "idempotency_keys" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"name" text,
+	"sort_name" text GENERATED ALWAYS AS (left(lower(translate(regexp_replace(normalize(coalesce(name, email), NFD), '[\u0300-\u036f]', '', 'g'), 'ØøŁłĐđı’', 'oollddi''')), 120)) STORED NOT NULL,
+	"children" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"status" text NOT NULL,
+	"invited_by" uuid,
+	"sent_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invitations_in_club" UNIQUE("id","club_id"),
+	CONSTRAINT "invitations_address" UNIQUE("email","club_id")
+);
+--> statement-breakpoint
+ALTER TABLE "invitations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "club_members" (
 	"club_id" uuid NOT NULL,
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"person_ref" uuid NOT NULL,
+	"sort_name" text NOT NULL,
 	"role" text NOT NULL,
 	"status" text NOT NULL,
+	"guardian_only" boolean DEFAULT false NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
 	"joined_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "club_members_in_club" UNIQUE("id","club_id"),
 	CONSTRAINT "club_members_person" UNIQUE("person_ref","club_id")
@@ -142,8 +176,10 @@ ALTER TABLE "outbox" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "people" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
+	"sort_name" text GENERATED ALWAYS AS (left(lower(translate(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'), 'ØøŁłĐđı’', 'oollddi''')), 120)) STORED NOT NULL,
 	"guardian_id" uuid,
-	"date_of_birth" date
+	"date_of_birth" date,
+	CONSTRAINT "people_sort_name" UNIQUE("id","sort_name")
 );
 --> statement-breakpoint
 ALTER TABLE "people" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -190,13 +226,18 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_sign_in_id_sign_ins_
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_subject" FOREIGN KEY ("subject_id","club_id") REFERENCES "public"."sessions"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_actor_id_people_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_person_ref_people_id_fk" FOREIGN KEY ("person_ref") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_preferences" ADD CONSTRAINT "device_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_subscriptions" ADD CONSTRAINT "mail_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_preference_id_device_preferences_id_fk" FOREIGN KEY ("preference_id") REFERENCES "public"."device_preferences"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_people_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_members" ADD CONSTRAINT "club_members_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "club_members" ADD CONSTRAINT "club_members_person_ref_people_id_fk" FOREIGN KEY ("person_ref") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "club_members" ADD CONSTRAINT "club_members_name" FOREIGN KEY ("person_ref","sort_name") REFERENCES "public"."people"("id","sort_name") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_from_club_id_clubs_id_fk" FOREIGN KEY ("from_club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_push_token_id_push_tokens_id_fk" FOREIGN KEY ("push_token_id") REFERENCES "public"."push_tokens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -214,8 +255,16 @@ CREATE INDEX "refresh_tokens_end" ON "refresh_tokens" USING btree ("ends_at");--
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "sign_ins_last_use" ON "sign_ins" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "threads_by_subject" ON "threads" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "log_entries_in_order" ON "log_entries" USING btree ("club_id","position");--> statement-breakpoint
+CREATE INDEX "log_entries_by_actor" ON "log_entries" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "log_entries_by_person" ON "log_entries" USING btree ("person_ref");--> statement-breakpoint
+CREATE INDEX "log_entries_by_invitation" ON "log_entries" USING btree ("invitation_id");--> statement-breakpoint
 CREATE INDEX "push_tokens_sign_in" ON "push_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "invitations_by_name" ON "invitations" USING btree ("club_id","status","sort_name","id");--> statement-breakpoint
+CREATE INDEX "invitations_by_sender" ON "invitations" USING btree ("invited_by");--> statement-breakpoint
+CREATE INDEX "invitations_expiry" ON "invitations" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "club_members_by_name" ON "club_members" USING btree ("club_id","status","sort_name","id");--> statement-breakpoint
 CREATE INDEX "club_members_by_role" ON "club_members" USING btree ("club_id","status","role");--> statement-breakpoint
 CREATE INDEX "outbox_due" ON "outbox" USING btree ("lane","due_at");--> statement-breakpoint
 CREATE INDEX "outbox_user" ON "outbox" USING btree ("user_id");--> statement-breakpoint
@@ -226,8 +275,10 @@ CREATE INDEX "rate_counters_reset" ON "rate_counters" USING btree ("resets_at");
 CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("club_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_by_coach" ON "sessions" USING btree ("coach_id","starts_at");--> statement-breakpoint
 CREATE POLICY "this_club" ON "threads" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("threads"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "log_entries" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("log_entries"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "clubs" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("clubs"."id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "own" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("idempotency_keys"."user_id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "invitations" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("invitations"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "club_members" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("club_members"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "club_or_own_family" ON "people" AS PERMISSIVE FOR SELECT TO "hatstand_club" USING ("people"."id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid) or "people"."guardian_id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid) or exists (select from club_members where person_ref = "people"."id"));--> statement-breakpoint
 CREATE POLICY "club_or_self" ON "users" AS PERMISSIVE FOR SELECT TO "hatstand_club" USING ("users"."id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid) or exists (select from club_members where person_ref = "users"."id"));--> statement-breakpoint

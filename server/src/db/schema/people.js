@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { clubPolicy, day, id, instant, THIS_USER } from './columns.js';
+import { sortName } from './folding.js';
 
 // club_members has its own policy, so this finds only the present club's people, past ones included.
 const knownToClub = (personRef) => sql`exists (select from club_members where person_ref = ${personRef})`;
@@ -11,11 +12,13 @@ export const people = pgTable(
   {
     id: id(),
     name: text().notNull(),
+    sortName: sortName(sql`name`),
     guardianId: uuid().references(() => people.id, { onDelete: 'cascade' }),
     dateOfBirth: day(),
   },
   (t) => [
     index('people_guardian').on(t.guardianId),
+    unique('people_sort_name').on(t.id, t.sortName),
     clubPolicy('club_or_own_family', {
       for: 'select',
       using: sql`${t.id} = ${THIS_USER} or ${t.guardianId} = ${THIS_USER} or ${knownToClub(t.id)}`,
