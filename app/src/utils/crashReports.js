@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 
 const STACK_FRAME = /^\s+at .*(:\d+:\d+|native)\)?$/;
 
@@ -21,9 +20,9 @@ function withoutDetails(error) {
 /** Reports an error that the app survived. */
 export const reportCrash = (error) => record?.(withoutDetails(error));
 
-/** Starts Crashlytics, in a build that was made with this platform's Firebase file. */
+/** Starts Crashlytics, in a build that was made with the operator's Firebase files. */
 export function startCrashReports() {
-  if (!Constants.expoConfig.extra.crashReports[Platform.OS]) return;
+  if (!Constants.expoConfig.extra.crashReports) return;
 
   // Any other build has no native Firebase code, and loading the library there would throw.
   const { getCrashlytics, recordError } = require('@react-native-firebase/crashlytics');

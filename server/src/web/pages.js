@@ -1,5 +1,7 @@
+import { createRequire } from 'node:module';
+
 /** The first parts of the addresses that belong to the app, on the web and as links that open it on a phone. */
-export const PAGE_ROOTS = ['c', 'join', 'invite', 'account'];
+export const PAGE_ROOTS = createRequire(import.meta.url)('./pageRoots.json');
 
 export const PAGE_PATH = new RegExp(`^/(?:(?:${PAGE_ROOTS.join('|')})(?:/.*)?)?(?:\\?.*)?$`);
 
