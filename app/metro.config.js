@@ -1,3 +1,4 @@
+const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { makeIconFont } = require('./iconFont');
@@ -10,15 +11,20 @@ const SERVICES = path.join(__dirname, 'src', 'services');
 // One copy of each, the root package's, serves both the app and the rules it shares with the server.
 const FROM_ROOT = /^(zod|date-fns|date-fns-tz)(\/|$)/;
 
-const standIns = process.env.APP_STANDINS?.match(/\w+/g) ?? [];
-if (standIns.length > 0 && process.env.NODE_ENV === 'production') {
-  throw new Error('A release build cannot hold stand-ins. Unset APP_STANDINS.');
+const standIns = (process.env.APP_STANDINS?.match(/\w+/g) ?? []).map((word) => `${word}Service`);
+for (const service of standIns) {
+  if (!existsSync(path.join(DEV, 'standins', `${service}.js`))) {
+    throw new Error(`APP_STANDINS asks for dev/standins/${service}.js, and there is no such file.`);
+  }
 }
 
 // Zod's messages in sixty languages would be a tenth of the web app. Its English ones come in by another path.
 const ZOD_LOCALES = path.join(ROOT, 'node_modules', 'zod', 'v4', 'locales', 'index.');
 
 function resolveRequest(context, name, platform) {
+  if (standIns.length > 0 && !context.dev) {
+    throw new Error('A release build cannot hold stand-ins. Unset APP_STANDINS.');
+  }
   const from = FROM_ROOT.test(name)
     ? { ...context, originModulePath: path.join(ROOT, 'package.json') }
     : context;
@@ -30,7 +36,7 @@ function resolveRequest(context, name, platform) {
     throw new Error(`${context.originModulePath} imports from dev/. Only APP_STANDINS may bring that in.`);
   }
   const [service] = path.basename(found.filePath).split('.');
-  if (path.dirname(found.filePath) === SERVICES && standIns.some((word) => service === `${word}Service`)) {
+  if (path.dirname(found.filePath) === SERVICES && standIns.includes(service)) {
     return context.resolveRequest(context, path.join(DEV, 'standins', service), platform);
   }
   return found;

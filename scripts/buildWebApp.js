@@ -1,11 +1,12 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { compressFolder } from './compress.js';
 import { runExpo } from './expo.js';
 import { APP, BUILT_APP, filesIn, fingerprint, isStamped, ROOT } from './project.js';
-import { writeServiceWorker } from './serviceWorker.js';
 
 const SOURCE_FOLDERS = ['app/src', 'app/assets', 'app/public', 'rules', 'scripts', 'server/src/web'];
+const OTHER_BUILDS = join(ROOT, '.tmp', 'web');
+const MADE_BY_THE_BUILD = join(APP, 'assets', 'generated');
 
 function fingerprintOf(folders) {
   const files = [
@@ -14,8 +15,24 @@ function fingerprintOf(folders) {
       .filter((name) => /\.js(on)?$/.test(name))
       .map((name) => join(APP, name)),
     ...folders.flatMap((folder) => filesIn(join(ROOT, folder))),
-  ];
-  return fingerprint(files.flatMap((file) => [relative(ROOT, file), readFileSync(file)]));
+  ].filter((file) => !file.startsWith(MADE_BY_THE_BUILD));
+  const contents = files.flatMap((file) => [relative(ROOT, file), readFileSync(file)]);
+  return fingerprint([...contents, process.env.APP_STANDINS ?? '']);
+}
+
+// It is made aside and moved into place, so a build that fails leaves the last one whole.
+async function bundleInto(folder, standIns) {
+  console.error('Building the web app');
+  const draft = join(OTHER_BUILDS, `draft-${process.pid}`);
+  const command = ['export', '--platform', 'web', '--output-dir', draft];
+  await (standIns ? runExpo([...command, '--dev'], { APP_STANDINS: standIns }) : runExpo(command));
+
+  // Workbox is slow to load, and most runs find nothing to build.
+  const { writeServiceWorker } = await import('./serviceWorker.js');
+  await writeServiceWorker(draft);
+  await compressFolder(draft, { quick: true });
+  rmSync(folder, { recursive: true, force: true });
+  renameSync(draft, folder);
 }
 
 /**
@@ -23,17 +40,13 @@ function fingerprintOf(folders) {
  * services, it is a development build in a folder of its own, so app/dist only ever holds a release.
  */
 export async function buildWebApp({ quick = false, standIns = '' } = {}) {
-  const folder = standIns ? join(ROOT, '.tmp', 'web', standIns) : BUILT_APP;
-  const sources = fingerprintOf(standIns ? [...SOURCE_FOLDERS, 'dev/standins'] : SOURCE_FOLDERS);
+  const folder = standIns ? join(OTHER_BUILDS, standIns.replace(/\W+/g, '-')) : BUILT_APP;
+  const sources = fingerprintOf(standIns ? [...SOURCE_FOLDERS, 'dev'] : SOURCE_FOLDERS);
   const built = join(folder, '.built');
   const compressed = join(folder, '.compressed');
 
   if (!isStamped(built, sources)) {
-    console.error('Building the web app');
-    const command = ['export', '--platform', 'web', '--output-dir', folder];
-    await (standIns ? runExpo([...command, '--dev'], { APP_STANDINS: standIns }) : runExpo(command));
-    await writeServiceWorker(folder);
-    await compressFolder(folder, { quick: true });
+    await bundleInto(folder, standIns);
     writeFileSync(built, sources);
   }
   if (!quick && !isStamped(compressed, sources)) {

@@ -36,6 +36,7 @@ export async function startMailbox() {
 
   return {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    all: mails.all,
     next,
     nextCode: async (address) => CODE.exec((await next(address, CODE)).text)[0],
     sentTo: (address) => mails.all.filter((mail) => mail.recipients.includes(address)),
