@@ -54,7 +54,7 @@ export async function assertRefused(args, env, reason) {
 }
 
 /** The real server in a process of its own, once it answers. `env` names its database and SMTP_URL. */
-export async function startServerProcess(env) {
+export async function startServerProcess(env, main = MAIN) {
   const port = Number(env.PORT) || (await freePort());
   const url = `http://127.0.0.1:${port}`;
   const server = startHatstandProcess([], { ...env, PORT: String(port), LOG_LEVEL: 'info' });
