@@ -1,0 +1,28 @@
+const path = require('node:path');
+const { makeIconFont } = require('./iconFont');
+
+const ROOT = path.dirname(__dirname);
+const support = (file) => path.join(ROOT, 'test', 'phone', 'support', file);
+const SCRIPTS = '\\.[jt]sx?$';
+
+function projectFor(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform[SCRIPTS];
+  return {
+    ...preset,
+    id: `hatstand-${platform}`,
+    displayName: platform,
+    rootDir: ROOT,
+    roots: ['<rootDir>/test/phone'],
+    modulePaths: [path.join(__dirname, 'node_modules')],
+    resolver: support('resolver.cjs'),
+    transform: { ...preset.transform, [SCRIPTS]: [support('transformer.cjs'), babelOptions] },
+    testEnvironment: support('environment.mjs'),
+    setupFiles: [...preset.setupFiles, support('nativeModules.js')],
+    setupFilesAfterEnv: [support('eachTest.js')],
+  };
+}
+
+makeIconFont();
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), maxWorkers: 2, testTimeout: 120_000 };

@@ -1,0 +1,62 @@
+import { fillSamples, SAMPLE_ENV } from '../../../dev/fillSamples.js';
+import { CONTROL_ROLES } from '../../support/controls.js';
+import { test as base, expect } from '../fixtures.js';
+
+/** The `press` and `type` of an entry's steps. While a sheet is open, they reach only what is in it. */
+function handsOn(page) {
+  const inReach = page.locator('body').or(page.getByRole('dialog')).last();
+  const controls = CONTROL_ROLES.map((role) => inReach.getByRole(role)).reduce((all, more) => all.or(more));
+  return {
+    press: (name) =>
+      controls
+        .filter({ has: page.getByText(name, { exact: true }) })
+        .or(controls.and(page.getByLabel(name, { exact: true })))
+        .first()
+        .click(),
+    type: (label, text) =>
+      inReach.getByLabel(label, { exact: true }).and(page.locator(':read-write:visible')).last().fill(text),
+  };
+}
+
+/** Waits until the page has stopped moving: two looks at it, some frames apart, find everything in place. */
+export async function settled(page) {
+  await page.evaluate(async () => {
+    const layout = () =>
+      JSON.stringify(
+        [...document.querySelectorAll('body *:not([role=progressbar] *)')].map((part) =>
+          part.getBoundingClientRect(),
+        ),
+      );
+    await document.fonts.ready;
+    for (let before, looks = 0; before !== layout() && looks < 30; looks++) {
+      before = layout();
+      for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
+    }
+  });
+}
+
+const HEIGHTS = { 320: 640, 390: 844, 1280: 800 };
+
+export async function resize(page, width, height = HEIGHTS[width]) {
+  await page.setViewportSize({ width, height });
+  await settled(page);
+}
+
+export const test = base.extend({
+  serverEnv: [SAMPLE_ENV, { option: true, scope: 'worker' }],
+
+  samples: [async ({ server }, use) => use(await fillSamples(server)), { scope: 'worker', timeout: 180_000 }],
+
+  /** `show(screen)` gives a page on which an entry of test/screens has drawn, and who is looking at what. */
+  show: ({ samples, openAs, expectInConsole }, use) =>
+    use(async (screen) => {
+      // Some entries are there to show a refusal.
+      expectInConsole(/status of 4\d\d/);
+      const { person, path, takeSteps, shows } = await screen.prepare(samples);
+      const page = await openAs(person, path);
+      await takeSteps(handsOn(page));
+      await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible();
+      await page.mouse.move(0, 0);
+      return { page, person, path };
+    }),
+});

@@ -1,0 +1,144 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { compressFolder } from '../../scripts/compress.js';
+import { BUILT_APP, filesIn } from '../../scripts/project.js';
+import { writeServiceWorker } from '../../scripts/serviceWorker.js';
+import { addSession, signUp, startClub } from '../support/people.js';
+import { test as base, expect } from './fixtures.js';
+
+const test = base.extend({
+  serviceWorkers: 'allow',
+
+  /** `deploy(change)` restarts the server on a copy of the build, after `change(folder)`. */
+  deploy: async ({ server }, use, testInfo) => {
+    const folder = testInfo.outputPath('release');
+    await use(async (change) => {
+      cpSync(BUILT_APP, folder, { recursive: true });
+      await change(folder);
+      await server.restart({ env: { WEB_APP_DIR: folder } });
+    });
+    await server.restart();
+    rmSync(folder, { recursive: true, force: true });
+  },
+
+  /** Each reply that the server sends, the service worker's included. */
+  replies: async ({}, use) => {
+    const replies = [];
+    const note = ({ request, response }) =>
+      replies.push({ path: request.originalUrl, bytes: Number(response.getHeader('Content-Length') ?? 0) });
+    subscribe('http.server.response.finish', note);
+    await use(replies);
+    unsubscribe('http.server.response.finish', note);
+  },
+});
+
+const installed = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
+/** Gives the build a new script under a new name, and takes the old one away, as a release does. */
+async function makeNextRelease(folder) {
+  const page = join(folder, 'index.html');
+  const [name] = /index-\w+\.js/.exec(readFileSync(page, 'utf8'));
+  const nextName = `index-${'1'.repeat(32)}.js`;
+  const copies = filesIn(folder).filter((file) => file.includes(name));
+  writeFileSync(copies[0].replace(name, nextName), `window.release = 'next';${readFileSync(copies[0])}`);
+  copies.forEach((file) => rmSync(file));
+  writeFileSync(page, readFileSync(page, 'utf8').replace(name, nextName));
+  await writeServiceWorker(folder);
+  await compressFolder(folder, { quick: true });
+}
+
+test('Chromium finds the web app fit to install', async ({ page, context }) => {
+  await page.goto('/');
+  await installed(page);
+  const devTools = await context.newCDPSession(page);
+  const { errors, manifest } = await devTools.send('Page.getAppManifest');
+  expect(errors).toEqual([]);
+  expect(manifest.name).toBe('Hatstand');
+
+  // Playwright's windows are private ones, where nothing can be installed.
+  const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+});
+
+test('after one visit, the app opens with no network and no server', async ({ page, context, server }) => {
+  await page.goto('/');
+  await installed(page);
+  await context.setOffline(true);
+  await server.restart({
+    async meanwhile() {
+      await page.goto('/join/ABCDEF');
+      await expect.soft(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+    },
+  });
+});
+
+test('a new release waits for a reload, and a half-filled form keeps its text', async ({ page, deploy }) => {
+  await page.goto('/');
+  await installed(page);
+  const field = page.getByRole('textbox').first();
+  await field.fill('half@typed');
+
+  await deploy(makeNextRelease);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByText('A new version of Hatstand is ready')).toBeVisible();
+  await expect(field).toHaveValue('half@typed');
+  expect(await page.evaluate(() => window.release)).toBeUndefined();
+
+  page.on('dialog', (leaveTheForm) => leaveTheForm.accept());
+  await page.getByRole('button', { name: 'Reload' }).click();
+  await page.waitForFunction(() => window.release === 'next');
+});
+
+test('a first load is at most 700 KB, and a second fetches no asset', async ({
+  server,
+  deploy,
+  replies,
+  openAs,
+}) => {
+  await deploy((folder) => compressFolder(folder, { quick: false }));
+  const club = await startClub(await signUp(server));
+  const { title } = await addSession(club);
+  replies.splice(0);
+
+  const page = await openAs(club.founder, `/c/${club.id}/sessions`);
+  await expect(page.getByText(title)).toBeVisible();
+  await installed(page);
+  const first = replies.splice(0);
+  const bytes = first.reduce((sum, reply) => sum + reply.bytes, 0);
+  console.log(`First load: ${Math.round(bytes / 1000)} KB`);
+  expect(first.filter(({ path, bytes }) => /index-.*\.js$|\.ttf$/.test(path) && bytes > 0)).toHaveLength(2);
+  expect(bytes).toBeLessThanOrEqual(700_000);
+
+  await page.reload();
+  await expect(page.getByText(title)).toBeVisible();
+  const files = replies.filter(({ path }) => /^\/c\/|\.\w+$/.test(path.split('?')[0]));
+  // Asking whether the service worker has changed is how a release is found. The answer has no body.
+  expect(files.filter(({ path, bytes }) => path !== '/sw.js' || bytes > 0)).toEqual([]);
+});
+
+test('the content security policy stops a planted script, and a call to another origin', async ({
+  page,
+  server,
+  expectInConsole,
+}) => {
+  expectInConsole(/Content Security Policy/);
+  await page.goto('/');
+  await page.evaluate(
+    async (sameServerByAnotherName) => {
+      window.stopped = [];
+      document.addEventListener('securitypolicyviolation', (event) =>
+        window.stopped.push(event.violatedDirective),
+      );
+      document.body.append(
+        Object.assign(document.createElement('script'), { text: 'window.planted = true' }),
+      );
+      await fetch(`${sameServerByAnotherName}/health`).catch(() => {});
+    },
+    server.url.replace('127.0.0.1', 'localhost'),
+  );
+
+  await expect.poll(() => page.evaluate(() => window.stopped)).toEqual(['script-src-elem', 'connect-src']);
+  expect(await page.evaluate(() => window.planted)).toBeUndefined();
+});

@@ -1,0 +1,67 @@
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { AppState, Dimensions, Linking, Modal } from 'react-native';
+import App from '../../app/App';
+import { accountService } from '../../app/src/services/accountService';
+import { CONTROL_ROLES } from '../support/controls';
+import { callsEnded, setOnline } from './support/network';
+
+export { screen, waitFor, within };
+export { expectInConsole } from './support/eachTest';
+export const { server, screens, getSamples } = globalThis.outsideJest;
+
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE, screen: PHONE });
+AppState.currentState = 'active';
+
+/** Gives a function that sends an event to whoever listens to one of React Native's mocked modules. */
+function eventsOf(module) {
+  const listeners = new Set();
+  module.addEventListener.mockImplementation((name, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return (event) => act(async () => listeners.forEach((listener) => listener(event)));
+}
+
+const sendLink = eventsOf(Linking);
+
+/** Opens a link to `path` while the app is running. */
+export const followLink = (path) => sendLink({ url: server.url + path });
+
+/** `setAppState('background')`, and later `setAppState('active')`. */
+export const setAppState = eventsOf(AppState);
+
+export const setOffline = (offline) => act(async () => setOnline(!offline));
+
+/** Starts the app signed in as `person`, or as it was left when that is null. With `path`, a link starts it. */
+export async function openAs(person, path) {
+  if (person) await accountService.signIn({ email: person.email, password: person.password });
+  Linking.getInitialURL.mockResolvedValue(path ? server.url + path : null);
+  render(<App />);
+}
+
+/** Closes the app and starts it again, with whatever it stored. */
+export async function restart(path) {
+  screen.unmount();
+  await callsEnded();
+  await openAs(null, path);
+}
+
+// While a sheet is open, only what is in it can be reached.
+const inReach = () => within(screen.UNSAFE_queryAllByType(Modal).at(-1) ?? screen.UNSAFE_root);
+
+const CONTROL = new RegExp(`^(${CONTROL_ROLES.join('|')})$`);
+
+/** Presses the first control with exactly this text or label, once it is there and enabled. */
+export async function press(name) {
+  const [control] = await waitFor(() => inReach().getAllByRole(CONTROL, { name, disabled: false }));
+  await act(async () => void fireEvent.press(control));
+}
+
+export async function type(label, text) {
+  const fields = await waitFor(() => inReach().getAllByLabelText(label));
+  await act(async () => void fireEvent.changeText(fields.at(-1), text));
+}
+
+/** Waits for a text, or part of one, to be on the screen. */
+export const see = (text) => screen.findAllByText(text, { exact: false });

@@ -1,0 +1,31 @@
+import { format } from 'node:util';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { collectComplaints } from '../../support/complaints';
+import { callsEnded, setOnline } from './network';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+let complaints;
+
+/** `expectInConsole(/pattern/)` lets the app write a matching warning or error during this test. */
+export const expectInConsole = (...patterns) => complaints.expect(...patterns);
+
+beforeEach(() => {
+  // A real server answers in its own time, so not every update can be inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  complaints = collectComplaints();
+  for (const level of ['warn', 'error']) {
+    jest.spyOn(console, level).mockImplementation((...parts) => complaints.hear(format(...parts)));
+  }
+});
+
+// Testing Library has closed the app by now. The next test gets a phone with a fresh install.
+afterEach(async () => {
+  await callsEnded();
+  await AsyncStorage.clear();
+  jest.requireMock('expo-secure-store').keychain.clear();
+  setOnline(true);
+  globalThis.outsideJest.server.clock.reset();
+  expect(complaints.unexpected()).toEqual([]);
+});
