@@ -1,0 +1,26 @@
+// A key need only differ from the same person's other keys. It is no secret.
+const newKey = () => [Date.now(), Math.random(), Math.random()].map((n) => n.toString(36).slice(-8)).join('-');
+
+const outcomeUnknown = (error) => error.status === 0 || error.status >= 500;
+
+/**
+ * Wraps `request` for the changes a person makes. A create that got no clear answer keeps its
+ * Idempotency-Key, so trying the same thing again cannot make it twice.
+ */
+export function createAttempts(request) {
+  const keys = new Map();
+
+  return async (call) => {
+    const thing = JSON.stringify(call);
+    if (call.method === 'POST' && !keys.has(thing)) keys.set(thing, newKey());
+    try {
+      const reply = await request({ ...call, headers: { 'Idempotency-Key': keys.get(thing), ...call.headers } });
+      // The person has moved on: booking again after a cancellation is a new booking, not a retry.
+      keys.clear();
+      return reply;
+    } catch (error) {
+      if (!outcomeUnknown(error)) keys.delete(thing);
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import { CACHE_VERSION, isWorthStoring, serialiseWithin } from './cacheFormat';
+
+const defaultOptions = {
+  // A slow call stops once and offers Retry. A list that is off screen is still wanted offline.
+  queries: { retry: false, gcTime: Infinity },
+  // By default a change made offline waits and fires on reconnect: a surprise booking.
+  mutations: { networkMode: 'always', gcTime: 0 },
+};
+
+/** One query client, stored on the device under `key` in at most `room()` bytes. */
+export function createCache(key, room) {
+  const client = new QueryClient({ defaultOptions });
+  let restored = false;
+  let closed = false;
+
+  const persister = createAsyncStoragePersister({
+    key,
+    throttleTime: 250,
+    serialize: (stored) => serialiseWithin(room(), stored),
+    storage: {
+      getItem: () => AsyncStorage.getItem(key),
+      // Writes are put off a little, and one must not bring back what has just been wiped.
+      setItem: (_, text) => closed || AsyncStorage.setItem(key, text),
+      removeItem: () => AsyncStorage.removeItem(key),
+    },
+  });
+  const persistence = {
+    queryClient: client,
+    persister,
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: isWorthStoring },
+  };
+
+  // A cache that cannot be read is thrown away, and the club loads from the server.
+  const restoring = persistQueryClientRestore(persistence)
+    .catch(() => {})
+    .then(() => {
+      restored = true;
+      persistQueryClientSubscribe(persistence);
+    });
+
+  return {
+    client,
+    restoring,
+    isRestored: () => restored,
+    save: () => restoring.then(() => persistQueryClientSave(persistence)),
+    close() {
+      closed = true;
+      client.clear();
+    },
+  };
+}
