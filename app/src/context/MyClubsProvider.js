@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useAccountQuery } from '../services/queries';
 import { useConnection } from './AccountContext';
 import { MyClubsContext } from './ClubContext';
-import { useLiveUpdates } from './useLiveUpdates';
 
 // A club that is missing from this list is wiped from the device, so it has to be the whole list.
 async function readEveryPage(request) {
@@ -24,8 +23,6 @@ export function MyClubsProvider({ children }) {
     const withStatus = (status) => query.data?.items.filter((club) => club.status === status) ?? [];
     return { clubs: withStatus('active'), invitations: withStatus('invited') };
   }, [query.data]);
-
-  useLiveUpdates(query.data && lists.clubs);
 
   return <MyClubsContext value={{ ...lists, query }}>{children}</MyClubsContext>;
 }

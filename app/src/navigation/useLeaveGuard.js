@@ -1,13 +1,27 @@
-import { createContext, useContext, useEffect } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useConfirm } from '../components/useConfirm';
+import { askBeforeClosing } from '../utils/browserTabs';
 
-export const LeaveGuardContext = createContext(new Set());
+const DISCARD = {
+  title: 'Discard your changes?',
+  message: "What you've entered here hasn't been saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  danger: true,
+};
 
-export function useLeaveGuard(dirty) {
-  const unsaved = useContext(LeaveGuardContext);
-  useEffect(() => {
-    if (!dirty) return undefined;
-    const form = Symbol('form');
-    unsaved.add(form);
-    return () => unsaved.delete(form);
-  }, [dirty, unsaved]);
+/**
+ * While `dirty`, asks before the screen is left: by Back, a club switch, a link, or closing the browser tab.
+ * `wording` replaces parts of the question.
+ */
+export function useLeaveGuard(dirty, wording) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+
+  usePreventRemove(Boolean(dirty), async ({ data }) => {
+    if (await confirm({ ...DISCARD, ...wording })) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => (dirty ? askBeforeClosing() : undefined), [dirty]);
 }

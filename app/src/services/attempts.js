@@ -1,5 +1,6 @@
 // A key need only differ from the same person's other keys. It is no secret.
-const newKey = () => [Date.now(), Math.random(), Math.random()].map((n) => n.toString(36).slice(-8)).join('-');
+const newKey = () =>
+  [Date.now(), Math.random(), Math.random()].map((n) => n.toString(36).slice(-8)).join('-');
 
 const outcomeUnknown = (error) => error.status === 0 || error.status >= 500;
 
@@ -14,7 +15,10 @@ export function createAttempts(request) {
     const thing = JSON.stringify(call);
     if (call.method === 'POST' && !keys.has(thing)) keys.set(thing, newKey());
     try {
-      const reply = await request({ ...call, headers: { 'Idempotency-Key': keys.get(thing), ...call.headers } });
+      const reply = await request({
+        ...call,
+        headers: { 'Idempotency-Key': keys.get(thing), ...call.headers },
+      });
       // The person has moved on: booking again after a cancellation is a new booking, not a retry.
       keys.clear();
       return reply;

@@ -10,7 +10,10 @@ const bytesOf = (value) => encoder.encode(JSON.stringify(value)).length;
 export const isWorthStoring = ({ state, meta }) =>
   state.data !== undefined && meta?.store !== 'never' && ![403, 404].includes(state.error?.status);
 
-const firstPage = ({ pages, pageParams }) => ({ pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) });
+const firstPage = ({ pages, pageParams }) => ({
+  pages: pages.slice(0, 1),
+  pageParams: pageParams.slice(0, 1),
+});
 
 function atRest({ state, ...query }) {
   const data = state.data?.pageParams ? firstPage(state.data) : state.data;

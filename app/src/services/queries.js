@@ -1,5 +1,4 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useConnection } from '../context/AccountContext';
 import { useClub } from '../context/ClubContext';
 
@@ -24,12 +23,12 @@ function useOne(clubId, read) {
   return useQuery(optionsFor(connection, clubId, read), connection.caches.of(clubId).client);
 }
 
+const everyItem = ({ pages }) => pages.flatMap((page) => page.items);
+
 function usePages(clubId, read) {
   const connection = useConnection();
-  const options = optionsFor(connection, clubId, { ...read, list: true });
-  const query = useInfiniteQuery(options, connection.caches.of(clubId).client);
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  return { ...query, items };
+  const options = optionsFor(connection, clubId, { select: everyItem, ...read, list: true });
+  return useInfiniteQuery(options, connection.caches.of(clubId).client);
 }
 
 function useChange(clubId, describe, { changes, ...options } = {}) {
@@ -49,7 +48,7 @@ function useChange(clubId, describe, { changes, ...options } = {}) {
 export const useClubQuery = (path, options) => useOne(useClub().id, { path, ...options });
 export const useAccountQuery = (path, options) => useOne(undefined, { path, ...options });
 
-/** Reads a paged list. It gives an infinite query with `items`, the rows of every page so far. */
+/** Reads a paged list. It gives an infinite query whose `data` is the items of every page so far. */
 export const useClubList = (path, options) => usePages(useClub().id, { path, ...options });
 export const useAccountList = (path, options) => usePages(undefined, { path, ...options });
 

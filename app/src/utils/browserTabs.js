@@ -13,3 +13,5 @@ export const readInTab = () => null;
 export const writeInTab = () => {};
 
 export const clearTab = () => {};
+
+export const askBeforeClosing = () => () => {};

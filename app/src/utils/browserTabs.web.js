@@ -20,3 +20,10 @@ export const readInTab = (key) => JSON.parse(sessionStorage.getItem(key));
 export const writeInTab = (key, value) => sessionStorage.setItem(key, JSON.stringify(value));
 
 export const clearTab = () => sessionStorage.clear();
+
+/** Has the browser ask before it closes or reloads this tab, until the function it gives is called. */
+export function askBeforeClosing() {
+  const ask = (event) => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

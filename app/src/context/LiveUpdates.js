@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useSnackbar } from '../components/useSnackbar';
 import { useConnection } from './AccountContext';
+import { useClubs } from './ClubContext';
 
 /** Opens the socket and keeps every cache in step with what it says. */
 function useServerNews() {
@@ -11,7 +12,8 @@ function useServerNews() {
     const reactions = {
       // Nothing says what was missed while the socket was down.
       connected: () => caches.refetchEverywhere(),
-      changed: ({ clubId, what }) => (clubId ? caches.refetch({ clubId, what }) : caches.refetchEverywhere(what)),
+      changed: ({ clubId, what }) =>
+        clubId ? caches.refetch({ clubId, what }) : caches.refetchEverywhere(what),
       role({ reason }) {
         if (reason) snackbar(reason);
         caches.refetch({ what: ['clubs'] });
@@ -42,8 +44,9 @@ function useRoleChanges(clubs) {
   }, [clubs, caches]);
 }
 
-/** `clubs` is the person's active clubs, once they are known. */
-export function useLiveUpdates(clubs) {
+export function LiveUpdates() {
+  const { clubs, query } = useClubs();
   useServerNews();
-  useRoleChanges(clubs);
+  useRoleChanges(query.data && clubs);
+  return null;
 }

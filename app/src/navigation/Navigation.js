@@ -1,0 +1,40 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useAccount } from '../context/AccountContext';
+import { CacheProvider } from '../context/CacheProvider';
+import { MyClubsProvider } from '../context/MyClubsProvider';
+import { createArrivals } from './arrivals';
+import { Splash } from './Splash';
+import { Stage } from './Stage';
+import { useWhereabouts } from './useWhereabouts';
+import { Workers } from './Workers';
+
+function SignedIn({ userId, arrivals }) {
+  const whereabouts = useWhereabouts(userId);
+  return (
+    <CacheProvider>
+      <MyClubsProvider>
+        {whereabouts ? (
+          <Stage stage="account" arrivals={arrivals} whereabouts={whereabouts}>
+            <Workers />
+          </Stage>
+        ) : (
+          <Splash />
+        )}
+      </MyClubsProvider>
+    </CacheProvider>
+  );
+}
+
+export function Navigation() {
+  const { ready, user } = useAccount();
+  const [arrivals] = useState(createArrivals);
+  const started = useSyncExternalStore(arrivals.subscribe, arrivals.hasStarted);
+
+  useEffect(() => arrivals.start(), [arrivals]);
+
+  // The keys see to it that no screen, and nothing typed into one, outlives the person it was for.
+  if (!ready || !started) return <Splash />;
+  if (!user) return <Stage key="welcome" stage="welcome" arrivals={arrivals} />;
+  if (!user.verified) return <Stage key={user.id} stage="unverified" arrivals={arrivals} />;
+  return <SignedIn key={user.id} userId={user.id} arrivals={arrivals} />;
+}

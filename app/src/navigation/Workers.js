@@ -1,0 +1,13 @@
+import { LiveUpdates } from '../context/LiveUpdates';
+
+/**
+ * Work that goes on for as long as someone is signed in, whichever club or screen is open.
+ * Each draws nothing, and may call useConnection, useClubs, useSocket, useOpen and useSignOutWarning.
+ */
+export function Workers() {
+  return (
+    <>
+      <LiveUpdates />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export const mayOpen = (route, club) => !route.needs || club.can.includes(route.needs);

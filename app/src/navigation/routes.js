@@ -1,0 +1,49 @@
+import agenda from '../screens/agenda/routes';
+import chat from '../screens/chat/routes';
+import clubs from '../screens/clubs/routes';
+import family from '../screens/family/routes';
+import home from '../screens/home/routes';
+import importing from '../screens/import/routes';
+import manage from '../screens/manage/routes';
+import money from '../screens/money/routes';
+import notifications from '../screens/notifications/routes';
+import picker from '../screens/picker/routes';
+import profile from '../screens/profile/routes';
+import register from '../screens/register/routes';
+import sessions from '../screens/sessions/routes';
+import welcome from '../screens/welcome/routes';
+
+/**
+ * Every screen. Tabs, tiles and rows appear in this order. A route has:
+ *
+ * name       for navigation.navigate(name, params). Params go into the address, so they are strings.
+ * place      welcome, unverified, account, tab, or club (stacked above the tabs). The first welcome route
+ *            and the first unverified one are where those people start.
+ * path       'sessions/:sessionId'. A tab's or club screen's follows /c/:clubId/, and Home's is ''. Any other
+ *            is whole, and starts with account/, join/ or invite/. Welcome's is ''.
+ * title      for the header and the browser. navigation.setOptions({ title, headerRight }) changes the header.
+ * component  the screen.
+ * needs      an action in the club's `can`. Without it the screen says "You don't have access".
+ * header     false for a screen that draws its own top. That is the default for welcome and unverified.
+ * icon       for its tab, tile or row.
+ * tile, row  true, or props such as { title, subtitle }, to list a club screen on Manage or an account
+ *            screen on Profile. See useMenu.
+ * badge      for a tab: (club) => a count.
+ * warm       for a tab: the reads it opens with, [{ path, params, list }], which the picker fetches ahead.
+ */
+export const ROUTES = [
+  welcome,
+  picker,
+  home,
+  sessions,
+  chat,
+  clubs,
+  money,
+  register,
+  importing,
+  manage,
+  family,
+  agenda,
+  notifications,
+  profile,
+].flat();

@@ -1,0 +1,24 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { Page } from './Page';
+import { StackHeader } from './StackHeader';
+
+export const Stack = createStackNavigator();
+
+export const STACK_OPTIONS = {
+  header: (props) => <StackHeader {...props} />,
+  // Left to grow, a card makes the browser scroll the whole page, header and tab bar included.
+  cardStyle: { flex: 1 },
+};
+
+export function stackScreen(route) {
+  const { name, title, place, header = place !== 'welcome' && place !== 'unverified', options } = route;
+  return (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={route.component}
+      options={{ title, headerShown: header, ...options }}
+      layout={({ children }) => <Page route={route}>{children}</Page>}
+    />
+  );
+}

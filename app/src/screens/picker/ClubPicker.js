@@ -1,0 +1,51 @@
+import { Card } from '../../components/Card';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useClubs } from '../../context/ClubContext';
+import { BrandHeader } from '../../navigation/BrandHeader';
+import { useOpen } from '../../navigation/useOpen';
+import { ClubRow } from './ClubRow';
+import { InvitationRow } from './InvitationRow';
+import { PickerIntro } from './PickerIntro';
+import { useWarmClubs } from './useWarmClubs';
+import { WaysIn } from './WaysIn';
+
+/** The picker as a page, for when no club is open. */
+export function ClubPicker() {
+  const { clubs, invitations, query } = useClubs();
+  const open = useOpen();
+  useWarmClubs();
+
+  return (
+    <>
+      <BrandHeader />
+      <Screen>
+        <Loaded query={query}>
+          {() => (
+            <>
+              <PickerIntro clubCount={clubs.length} invited={invitations.length > 0} />
+              {clubs.length > 0 && (
+                <Card rows>
+                  {clubs.map((club) => (
+                    <ClubRow key={club.id} club={club} onPress={() => open('Club', { clubId: club.id })} />
+                  ))}
+                </Card>
+              )}
+              {invitations.length > 0 && (
+                <Section title="Invitations">
+                  <Card rows>
+                    {invitations.map((club) => (
+                      <InvitationRow key={club.id} club={club} open={open} />
+                    ))}
+                  </Card>
+                </Section>
+              )}
+              <WaysIn />
+            </>
+          )}
+        </Loaded>
+      </Screen>
+    </>
+  );
+}

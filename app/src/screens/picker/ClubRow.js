@@ -1,0 +1,59 @@
+import { deviceTimeZone, formatTime, localDay, relativeDay, zoneNote } from '#rules/dates.js';
+import { formatMoney } from '#rules/money.js';
+import { ROLE_NAMES } from '#rules/permissions.js';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { Initials } from '../../components/Initials';
+import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { space } from '../../theme';
+
+function whoIsIn({ role, dependants }) {
+  const children = dependants.map((child) => child.name).join(', ');
+  return children ? `${ROLE_NAMES[role]} · with ${children}` : ROLE_NAMES[role];
+}
+
+function Next({ next: { title, startsAt, duty }, timeZone }) {
+  const day = relativeDay(localDay(startsAt, timeZone), localDay(new Date(), timeZone));
+  const when = [day, formatTime(startsAt, timeZone), zoneNote(startsAt, timeZone, deviceTimeZone())];
+  return (
+    <View style={styles.next}>
+      <Icon name={duty ? 'clipboard-check-outline' : 'calendar-check-outline'} size={16} colour="quiet" />
+      <Text variant="meta" numberOfLines={2} style={styles.nextWords}>
+        {`${when.filter(Boolean).join(' ')} · ${duty ? 'Coaching ' : ''}${title}`}
+      </Text>
+    </View>
+  );
+}
+
+/** A club in the picker, with what it needs of the person: messages, money, and their next booking or duty. */
+export function ClubRow({ club, selected, onPress }) {
+  return (
+    <Row
+      left={<Initials id={club.id} name={club.name} size={44} />}
+      title={club.name}
+      subtitle={whoIsIn(club)}
+      lines={2}
+      right={club.unread > 0 && <Badge count={club.unread} />}
+      selected={selected}
+      onPress={onPress}
+    >
+      {club.next && <Next next={club.next} timeZone={club.timeZone} />}
+      {club.unpaid > 0 && (
+        <Pill
+          tone="waiting"
+          label={`${formatMoney(club.unpaid, club.currency)} unpaid`}
+          style={styles.pill}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  next: { flexDirection: 'row', gap: space.xs },
+  nextWords: { flex: 1 },
+  pill: { marginTop: 2 },
+});
