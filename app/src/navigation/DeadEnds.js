@@ -1,18 +1,18 @@
 import { ROLE_NAMES } from '#rules/permissions.js';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { NoAccess, NotFound } from '../components/Problem';
 import { Screen } from '../components/Screen';
 import { useClub, useClubs } from '../context/ClubContext';
 import { useOpen } from './useOpen';
 
 // Where an address leads when it cannot lead to its screen. Each offers a way on.
 
-export function NotFound() {
+export function UnknownAddress() {
   const open = useOpen();
   return (
     <Screen>
-      <EmptyState
-        icon="map-marker-question-outline"
+      <NotFound
         title="There's nothing at this address"
         message="The link may be mistyped or cut short."
         action={{ label: 'Go to the start', onPress: () => open('/') }}
@@ -21,19 +21,17 @@ export function NotFound() {
   );
 }
 
-export function NoAccess() {
+export function NotForThisRole() {
   const open = useOpen();
   const { role } = useClub();
   return (
     <Screen>
-      <EmptyState
-        icon="lock-outline"
-        title="You don't have access"
+      <NoAccess
         message={`Your role in this club is ${ROLE_NAMES[role].toLowerCase()}, which doesn't include this screen.`}
         action={{ label: 'Go to Home', onPress: () => open('Home') }}
       >
         <Button kind="text" label="What can I do here?" onPress={() => open('Permissions')} />
-      </EmptyState>
+      </NoAccess>
     </Screen>
   );
 }
@@ -52,13 +50,12 @@ export function NotInClub({ clubId }) {
     );
   }
   return (
-    <EmptyState
-      icon="lock-outline"
+    <NoAccess
       title="You're not in this club"
       message="You don't have access to its pages. Ask its committee for an invitation or the join code."
       action={{ label: 'Go to your clubs', onPress: () => open('ClubPicker') }}
     >
       <Button kind="text" label="Join with a code" onPress={() => open('JoinClub')} />
-    </EmptyState>
+    </NoAccess>
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from '../components/Text';
 import { useClub } from '../context/ClubContext';
-import { NoAccess } from './DeadEnds';
+import { NotForThisRole } from './DeadEnds';
 import { mayOpen } from './mayOpen';
 
 /** Goes round every screen. However a screen is reached, it mounts only while the club's `can` allows it. */
@@ -16,7 +16,7 @@ export function Page({ route, children }) {
           {`${route.title} tab`}
         </Text>
       )}
-      {mayOpen(route, club) ? children : <NoAccess />}
+      {mayOpen(route, club) ? children : <NotForThisRole />}
     </View>
   );
 }

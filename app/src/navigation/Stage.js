@@ -1,10 +1,10 @@
-import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { navigationTheme } from '../theme';
 import { opensIn, PATHS, routesIn, targetAt, targetNamed } from './addresses';
 import { ClubGate } from './ClubGate';
-import { NotFound } from './DeadEnds';
+import { UnknownAddress } from './DeadEnds';
 import { FrameContext } from './FrameContext';
 import { ROUTES } from './routes';
 import { Stack, STACK_OPTIONS, stackScreen } from './stack';
@@ -14,11 +14,13 @@ const documentTitle = {
   formatter: (options) => [options?.title, options?.clubName, 'Hatstand'].filter(Boolean).join(' · '),
 };
 
-function createPilot({ stage, navigation, whereabouts }) {
+function createPilot(stage, whereabouts) {
+  const container = createNavigationContainerRef();
   const stateOf = (target, current) =>
     stateShowing(target, { stage, current, lastTab: whereabouts?.lastTab });
-  const show = (target) => navigation.resetRoot(stateOf(target, navigation.getRootState()));
+  const show = (target) => container.resetRoot(stateOf(target, container.getRootState()));
   return {
+    container,
     stateOf,
     show,
     open: (where, ...rest) => show(where.startsWith('/') ? targetAt(where) : targetNamed(where, ...rest)),
@@ -37,13 +39,12 @@ function createPilot({ stage, navigation, whereabouts }) {
 
 /** The screens of one stage: welcome, unverified or account. Its children mount once it can navigate. */
 export function Stage({ stage, arrivals, whereabouts, children }) {
-  const navigation = useNavigationContainerRef();
-  const [pilot] = useState(() => createPilot({ stage, navigation, whereabouts }));
-  const [initialState] = useState(() => pilot.stateOf(arrivals.nextFor(stage)));
+  const [{ container, stateOf, show, open, linking }] = useState(() => createPilot(stage, whereabouts));
+  const [initialState] = useState(() => stateOf(arrivals.nextFor(stage)));
   const [ready, setReady] = useState(false);
   const frame = useMemo(
-    () => ({ routes: ROUTES, open: pilot.open, whereabouts, arrivals }),
-    [pilot, whereabouts, arrivals],
+    () => ({ routes: ROUTES, open, whereabouts, arrivals }),
+    [open, whereabouts, arrivals],
   );
 
   useEffect(() => {
@@ -51,17 +52,17 @@ export function Stage({ stage, arrivals, whereabouts, children }) {
     return arrivals.subscribe(() => {
       const target = arrivals.nextFor(stage);
       arrivals.markOpened(stage);
-      if (target) pilot.show(target);
+      if (target) show(target);
     });
-  }, [arrivals, stage, pilot]);
+  }, [arrivals, stage, show]);
 
   return (
     <FrameContext value={frame}>
       <NavigationContainer
-        ref={navigation}
+        ref={container}
         theme={navigationTheme}
         initialState={initialState}
-        linking={pilot.linking}
+        linking={linking}
         documentTitle={documentTitle}
         onReady={() => setReady(true)}
       >
@@ -72,7 +73,7 @@ export function Stage({ stage, arrivals, whereabouts, children }) {
               {({ route }) => <ClubGate key={route.params.clubId} clubId={route.params.clubId} />}
             </Stack.Screen>
           )}
-          {stackScreen({ name: 'NotFound', title: 'Page not found', component: NotFound })}
+          {stackScreen({ name: 'NotFound', title: 'Page not found', component: UnknownAddress })}
         </Stack.Navigator>
       </NavigationContainer>
       {ready && children}

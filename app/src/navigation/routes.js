@@ -26,7 +26,7 @@ import welcome from '../screens/welcome/routes';
  * needs      an action in the club's `can`. Without it the screen says "You don't have access".
  * header     false for a screen that draws its own top. That is the default for welcome and unverified.
  * icon       for its tab, tile or row.
- * tile, row  true, or props such as { title, subtitle }, to list a club screen on Manage or an account
+ * tile, row  { says, label (the title if left out) }, to list a club screen on Manage or an account
  *            screen on Profile. See useMenu.
  * badge      for a tab: (club) => a count.
  * warm       for a tab: the reads it opens with, [{ path, params, list }], which the picker fetches ahead.

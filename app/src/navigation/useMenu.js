@@ -4,8 +4,8 @@ import { useFrame } from './FrameContext';
 import { mayOpen } from './mayOpen';
 
 /**
- * The screens that ask to be listed and that this person may open, as `{ name, title, icon, onPress }`
- * with whatever else the route gave. Manage calls useMenu('tile') and Profile useMenu('row').
+ * The screens that ask to be listed and that this person may open, as `{ name, label, says, icon, onPress }`.
+ * Manage calls useMenu('tile') and Profile useMenu('row').
  */
 export function useMenu(kind) {
   const navigation = useNavigation();
@@ -14,7 +14,7 @@ export function useMenu(kind) {
     .routes.filter((route) => route[kind] && mayOpen(route, club))
     .map(({ name, title, icon, [kind]: own }) => ({
       name,
-      title,
+      label: title,
       icon,
       onPress: () => navigation.navigate(name),
       ...own,
