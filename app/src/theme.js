@@ -31,7 +31,7 @@ export const colours = {
   bad: '#C62828',
   badFill: '#FFEBEE',
 
-  hover: 'rgba(30, 58, 95, 0.05)',
+  hover: 'rgba(30, 90, 190, 0.04)',
   pressed: 'rgba(30, 58, 95, 0.14)',
   hoverOnNavy: 'rgba(255, 255, 255, 0.1)',
   pressedOnNavy: 'rgba(255, 255, 255, 0.22)',

@@ -1,34 +1,24 @@
 import { StyleSheet, View } from 'react-native';
+import { Badge as PaperBadge } from 'react-native-paper';
 import { colours, radius } from '../theme';
-import { Text } from './Text';
 
-/** A count, or a `dot`. It draws nothing at zero. `label` is what a screen reader says. */
+/** A `count`, or a `dot`, in red or `gold`. It draws nothing at zero. `label` is what a screen reader says. */
 export function Badge({ count, dot, gold, label = dot ? 'Unread' : `${count} unread`, style }) {
   if (!dot && !count) return null;
+  const fill = { backgroundColor: gold ? colours.gold : colours.bad };
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      style={[styles.badge, dot ? styles.dot : styles.count, gold && styles.gold, style]}
-    >
+    <View accessible role="img" aria-label={label} style={[dot && [styles.dot, fill], style]}>
       {!dot && (
-        <Text variant="pill" colour={gold ? 'navy' : 'onNavy'} maxFontSizeMultiplier={1.4}>
+        <PaperBadge size={22} style={[styles.count, fill, gold && styles.onGold]}>
           {count > 99 ? '99+' : count}
-        </Text>
+        </PaperBadge>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colours.bad,
-  },
-  gold: { backgroundColor: colours.gold },
-  count: { minWidth: 20, minHeight: 20, paddingHorizontal: 6 },
-  dot: { width: 10, height: 10 },
+  count: { paddingHorizontal: 6, fontWeight: '700' },
+  onGold: { color: colours.navy },
+  dot: { width: 10, height: 10, borderRadius: radius.round },
 });

@@ -18,7 +18,12 @@ const KINDS = {
   header: { ink: 'gold', fill: colours.clear },
 };
 
-/** While a promise from `onPress` is open, the button spins and ignores presses. */
+/**
+ * `label`, with an `icon` if given, in one of the KINDS above, and `small` if it sits in a row or a card.
+ * - While a promise from `onPress` is open, or while `busy`, it spins and ignores presses.
+ * - `needsNetwork` disables it offline.
+ * - `spokenLabel` tells a screen reader which of several like buttons this is.
+ */
 export function Button({
   label,
   onPress,
@@ -77,6 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.pill,
     borderWidth: 1.5,
+    outlineOffset: 2,
   },
   small: { gap: 6, minHeight: space.touch, paddingHorizontal: space.md, borderRadius: radius.small },
   off: { opacity: 0.45 },

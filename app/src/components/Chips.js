@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   gutters: { paddingHorizontal: space.gutter },
   line: { flexDirection: 'row', columnGap: space.sm },
   wrapped: { flexWrap: 'wrap', maxWidth: '100%' },
-  target: { maxWidth: 280, marginHorizontal: -space.xs, padding: space.xs, borderRadius: radius.round },
+  target: { maxWidth: 264, marginHorizontal: -space.xs, padding: space.xs, borderRadius: radius.round },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

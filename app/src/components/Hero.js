@@ -3,14 +3,14 @@ import { colours, radius, space } from '../theme';
 import { layout } from './layout';
 import { Text } from './Text';
 
-const RINGS = [130, 210, 290];
+const RINGS = [110, 170, 230];
 
-/** The emblem's ring, repeated faintly from the top right corner of a navy box that clips it. */
+/** The emblem's ring, repeated faintly from the bottom right corner of a navy box that clips it. */
 export function Rings() {
   return RINGS.map((size) => (
     <View
       key={size}
-      style={[styles.ring, { width: size, height: size, top: 24 - size / 2, right: 16 - size / 2 }]}
+      style={[styles.ring, { width: size, height: size, bottom: -size / 2, right: 8 - size / 2 }]}
     />
   ));
 }
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: 1,
     borderColor: colours.gold,
-    opacity: 0.18,
+    opacity: 0.22,
   },
   content: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: 20 },
   centre: { alignItems: 'center' },

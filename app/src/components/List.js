@@ -1,4 +1,4 @@
-import { isValidElement, useContext } from 'react';
+import { isValidElement, useContext, useEffect, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colours, radius, space } from '../theme';
 import { useOnline } from '../utils/online';
@@ -11,6 +11,8 @@ import { Spinner } from './Spinner';
 import { usePullToRefresh } from './usePullToRefresh';
 import { useQueryState } from './useQueryState';
 
+const SCREENFUL = 14;
+
 /** One entry for each item, which knows whether it opens or closes a run with the same heading. */
 function entriesOf(items, sectionOf) {
   const headings = items.map((item) => sectionOf?.(item) ?? null);
@@ -20,6 +22,17 @@ function entriesOf(items, sectionOf) {
     first: headings[index] !== headings[index - 1],
     last: headings[index] !== headings[index + 1],
   }));
+}
+
+/** Fetches pages until there is more to see, since a filter may leave nothing of the next one. */
+function usePaging({ hasNextPage, isFetching, error, fetchNextPage, dataUpdatedAt } = {}, count) {
+  const online = useOnline();
+  const [seen, setSeen] = useState(0);
+  const wanted = (count < SCREENFUL || count === seen) && hasNextPage && online && !isFetching && !error;
+  useEffect(() => {
+    if (wanted) fetchNextPage();
+  }, [wanted, fetchNextPage, dataUpdatedAt]);
+  return () => setSeen(count);
 }
 
 function NextPage({ query }) {
@@ -52,15 +65,11 @@ export function List({
   footer,
   ...rest
 }) {
-  const online = useOnline();
   const endRoom = useContext(EndRoom);
   const { instead, bar } = useQueryState(query ? [query] : [], { compact: plain });
   const refreshControl = usePullToRefresh(query && (() => query.refetch()));
+  const onEndReached = usePaging(query, items?.length);
 
-  const fetchMore = () => {
-    const idle = online && !query?.isFetching && !query?.isFetchNextPageError;
-    if (idle && query?.hasNextPage) query.fetchNextPage();
-  };
   const frameOf = ({ first, last }) => {
     if (plain) return null;
     return rows ? [styles.row, first ? styles.first : styles.divided, last && styles.last] : styles.card;
@@ -88,15 +97,17 @@ export function List({
             renderItem={renderEntry}
             keyExtractor={(entry, index) => String(keyOf(entry.item, index))}
             ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-            ListEmptyComponent={<View style={layout.grow}>{instead ?? nothing}</View>}
+            ListEmptyComponent={
+              <View style={layout.grow}>{instead ?? (!query?.isFetchingNextPage && nothing)}</View>
+            }
             ListFooterComponent={
               <View style={styles.footer}>
                 {query && <NextPage query={query} />}
                 {!instead && footer}
               </View>
             }
-            onEndReached={fetchMore}
-            initialNumToRender={14}
+            onEndReached={onEndReached}
+            initialNumToRender={SCREENFUL}
             windowSize={7}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

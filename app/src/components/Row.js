@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colours, space } from '../theme';
 import { useOnline } from '../utils/online';
 import { Icon } from './Icon';
@@ -22,8 +22,10 @@ function PressableBody({ onPress, disabled, needsNetwork, chevron, style, childr
 }
 
 /**
- * One line of a list. `left` and `right` are pressed with the row, so they hold no controls:
- * a button goes in `action`. `children` go under the subtitle. `bare` suits a padded card.
+ * One line of a list: an `icon` in a `tone`, or `left`; `title`, `subtitle` and `children`; then `right`.
+ * - Those are pressed with the row, so they hold no controls. A button goes in `action`.
+ * - `onPress`, `disabled` and `needsNetwork` are as on a Button. `selected` tints and ticks the row.
+ * - `lines` cuts long words short. `bare` suits a padded card.
  */
 export function Row({
   title,
@@ -42,22 +44,26 @@ export function Row({
   children,
   ...rest
 }) {
-  const bodyStyle = [styles.body, bare && styles.bare];
+  // Where the words would get less room than this, `right` and `action` drop below them.
+  const least = 112 * useWindowDimensions().fontScale;
+  const bodyStyle = [styles.body, { flexBasis: least + 64 }, bare && styles.bare];
   const body = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : left}
-      <View style={styles.words}>
-        <Text variant="cardTitle" colour={tone === 'bad' ? 'bad' : 'navy'} numberOfLines={lines}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text colour="quiet" numberOfLines={lines}>
-            {subtitle}
+      <View style={styles.middle}>
+        <View style={[styles.words, { flexBasis: least }]}>
+          <Text variant="cardTitle" colour={tone === 'bad' ? 'bad' : 'navy'} numberOfLines={lines}>
+            {title}
           </Text>
-        ) : null}
-        {children}
+          {subtitle ? (
+            <Text colour="quiet" numberOfLines={lines}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {right ? <View style={styles.right}>{right}</View> : null}
       </View>
-      {right ? <View style={styles.right}>{right}</View> : null}
       {selected && <Icon name="check-circle" />}
     </>
   );
@@ -83,10 +89,12 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   selected: { backgroundColor: colours.tint },
   body: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
@@ -97,9 +105,17 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   bare: { minHeight: space.touch, paddingHorizontal: 0, paddingVertical: space.xs },
-  words: { flex: 1, gap: 2 },
-  right: { alignItems: 'flex-end', gap: space.xs, maxWidth: '40%' },
-  action: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '50%' },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2, maxWidth: '100%' },
+  right: { alignItems: 'flex-end', gap: space.xs, maxWidth: '100%' },
+  action: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%', paddingVertical: 6 },
   inset: { paddingRight: space.sm },
   off: { opacity: 0.45 },
 });

@@ -23,7 +23,7 @@ export function Screen({ scroll = true, hero, top, footer, fab, onRefresh, style
   const endRoom = homeBar + (fab ? space.fab + space.gutter : 0);
 
   return (
-    <AboveKeyboard style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
+    <AboveKeyboard spare={bottom} style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
       {top ? (
         <View style={styles.top}>
           <View style={[layout.column, styles.bar]}>{top}</View>

@@ -9,6 +9,7 @@ import { Text } from './Text';
  * tone's colour, or navy. `label` names the group for a screen reader.
  */
 export function Segmented({ label, options, value, onChange, disabled, style }) {
+  const share = { minWidth: `${Math.floor(99 / options.length)}%` };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, disabled && styles.off, style]}>
       {options.map((option) => {
@@ -22,7 +23,7 @@ export function Segmented({ label, options, value, onChange, disabled, style }) 
             disabled={disabled}
             onNavy={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && { backgroundColor: tones[option.tone ?? 'info'].ink }]}
+            style={[styles.segment, share, chosen && { backgroundColor: tones[option.tone ?? 'info'].ink }]}
           >
             {option.icon ? <Icon name={option.icon} size={17} colour={colour} /> : null}
             <Text variant="label" colour={colour} centre style={styles.label}>
@@ -50,7 +51,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     minHeight: space.touch,
-    minWidth: 64,
     maxWidth: '100%',
     paddingHorizontal: space.sm,
     borderRadius: radius.input,

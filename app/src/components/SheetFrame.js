@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radius, shadows, space } from '../theme';
 import { IconButton } from './IconButton';
@@ -6,7 +6,19 @@ import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 import { useWide } from './useWide';
 
-export function SheetFrame({ title, subtitle, onClose, top, footer, rows, fill, overlays, children }) {
+/** Draws a Sheet. A browser puts stacked modals side by side, so a `covered` one must hide itself. */
+export function SheetFrame({
+  title,
+  subtitle,
+  onClose,
+  top,
+  footer,
+  rows,
+  fill,
+  covered,
+  overlays,
+  children,
+}) {
   const wide = useWide();
   const insets = useSafeAreaInsets();
   const shape = wide ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }];
@@ -17,6 +29,7 @@ export function SheetFrame({ title, subtitle, onClose, top, footer, rows, fill, 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
     >
       {/* Keyboards and screen readers have the Close button, so the scrim takes no focus. */}
@@ -47,6 +60,8 @@ export function SheetFrame({ title, subtitle, onClose, top, footer, rows, fill, 
               <View style={styles.filled}>{children}</View>
             ) : (
               <ScrollView
+                tabIndex={rows ? undefined : 0}
+                style={styles.scroller}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={rows ? styles.rows : styles.padded}
               >
@@ -80,6 +95,7 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', padding: space.sm, paddingLeft: space.lg, paddingBottom: space.xs },
   titles: { flex: 1, gap: 2, paddingTop: 10, paddingBottom: space.xs },
   top: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  scroller: { outlineOffset: -2 },
   filled: { flex: 1 },
   rows: { paddingBottom: space.md },
   padded: { gap: space.md, padding: space.lg, paddingTop: space.xs },

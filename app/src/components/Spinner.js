@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 import { colours } from '../theme';
 
 /** Without a `label` it is decoration, for a control that reports being busy itself. */

@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, radius, shadows, space, tones } from '../theme';
 import { Text } from './Text';
@@ -18,15 +19,24 @@ export function Stat({ value, label, tone = 'info', onNavy, style }) {
 
 /** Stats side by side. They wrap when they do not fit. */
 export function Stats({ style, children }) {
-  return <View style={[styles.stats, style]}>{children}</View>;
+  const stats = Children.toArray(children);
+  const share = { minWidth: `${Math.floor(100 / stats.length) - 3}%` };
+  return (
+    <View style={[styles.stats, style]}>
+      {stats.map((stat) => (
+        <View key={stat.key} style={[styles.cell, share]}>
+          {stat}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   stats: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
   stat: {
     flexGrow: 1,
-    minWidth: 80,
-    maxWidth: '100%',
     paddingHorizontal: space.card,
     paddingVertical: 10,
     borderRadius: radius.card,

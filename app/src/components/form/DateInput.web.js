@@ -25,6 +25,19 @@ export function DateInput({
   disabled,
 }) {
   const [focused, setFocused] = useState(false);
+
+  // A half-typed date has no value and fires no change, so it would pass for an empty one.
+  function report({ target }) {
+    onChange(target.value, target.validity.badInput ? 'Finish this, or clear it' : undefined);
+  }
+
+  function submitOnEnter(event) {
+    if (event.key !== 'Enter') return;
+    event.preventDefault();
+    report(event);
+    onEnter();
+  }
+
   return (
     <View style={inputBox({ focused, invalid, disabled })}>
       <input
@@ -35,10 +48,13 @@ export function DateInput({
         aria-invalid={Boolean(invalid)}
         disabled={disabled}
         value={value}
-        onChange={(event) => onChange(event.target.value)}
-        onKeyDown={(event) => event.key === 'Enter' && onEnter()}
+        onChange={report}
+        onKeyDown={submitOnEnter}
         onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onBlur={(event) => {
+          setFocused(false);
+          report(event);
+        }}
         style={{ ...INPUT, color: value && !disabled ? colours.strong : colours.quiet }}
       />
     </View>

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { Sheet } from '../Sheet';
 import { useConfirm } from '../useConfirm';
 import { Form, SubmitButton } from './Form';
@@ -12,14 +13,16 @@ export const DISCARD_QUESTION = {
 
 /**
  * A Sheet that holds a short `form` from useForm, over a button with `saveLabel`, red when `danger`.
- * Closing it asks before it drops what was typed.
+ * It asks before it drops what was typed. Once closed, the form is back at its defaults.
  */
 export function FormSheet({ form, saveLabel, danger, onClose, children, ...sheet }) {
   const confirm = useConfirm();
+  const open = Boolean(sheet.visible);
+  const discard = useEffectEvent(form.discard);
+  useEffect(() => (open ? () => discard() : undefined), [open]);
 
   async function close() {
     if (form.unsaved && !(await confirm(DISCARD_QUESTION))) return;
-    form.discard();
     onClose();
   }
 

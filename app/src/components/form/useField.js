@@ -55,8 +55,8 @@ export function useTextOf(name, { read, write, typed }) {
 
   useEffect(() => setUnreadable(current?.problem));
 
-  function onChangeText(text) {
-    const result = read(text);
+  function onChangeText(text, problem) {
+    const result = { problem, ...read(text) };
     setDraft({ text, ...result });
     onChange(result.value, result.problem);
   }

@@ -24,7 +24,7 @@ const firstMessage = (errors) => errors.message ?? firstMessage(Object.values(er
 
 /**
  * react-hook-form's form (`setValue`, `reset`, `control` for `useWatch`…), plus `submit`, `submitting`,
- * `dirty` and `problem`. Give it to a FormScreen, FormSheet or Form.
+ * `dirty`, `discard` and `problem`. Give it to a FormScreen, FormSheet or Form.
  * - `schema` is a zod schema from rules/, and `defaults` holds each field's first value, as the API has it.
  * - `onSubmit(values)` gets what the schema gives. If it throws, `error.fields` go to their fields and
  *   anything else to a banner. If it returns false, the form counts as unsaved.
@@ -83,7 +83,7 @@ export function useForm({ schema, defaults, onSubmit, guard = true, needsNetwork
 
   function discard() {
     setProblem(null);
-    form.reset();
+    form.reset(defaults);
   }
 
   return { ...form, fields, submit, discard, submitting, dirty, unsaved, problem, needsNetwork };
