@@ -58,7 +58,7 @@ export const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().
 
 export function isTimeZone(name) {
   try {
-    return /^[a-z]/i.test(name) && Boolean(clockIn(name));
+    return typeof name === 'string' && /^[a-z]/i.test(name) && Boolean(clockIn(name));
   } catch {
     return false;
   }
