@@ -12,5 +12,6 @@ export const LIMITS = {
   paragraph: 2000,
   message: 2000,
   capacity: 500,
+  devices: 20,
   amount: 100_000_000,
 };

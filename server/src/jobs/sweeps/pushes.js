@@ -1,0 +1,1 @@
+export { sendPushes as default } from '../../services/delivery/pushes.js';
