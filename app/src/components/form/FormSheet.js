@@ -1,15 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Sheet } from '../Sheet';
-import { useConfirm } from '../useConfirm';
+import { DISCARD_QUESTION, useConfirm } from '../useConfirm';
 import { Form, SubmitButton } from './Form';
-
-export const DISCARD_QUESTION = {
-  title: 'Discard your changes?',
-  message: "What you entered hasn't been saved.",
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  danger: true,
-};
 
 /**
  * A Sheet that holds a short `form` from useForm, over a button with `saveLabel`, red when `danger`.
