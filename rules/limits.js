@@ -13,5 +13,7 @@ export const LIMITS = {
   message: 2000,
   capacity: 500,
   devices: 20,
+  dependants: 50,
+  invitationDays: 30,
   amount: 100_000_000,
 };

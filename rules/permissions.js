@@ -3,6 +3,8 @@
 
 export const ROLES = ['member', 'coach', 'committee'];
 export const ROLE_NAMES = { member: 'Member', coach: 'Coach', committee: 'Committee' };
+/** Each role as it reads after "as" or "is now". */
+export const ROLE_PHRASES = { member: 'a member', coach: 'a coach', committee: 'a committee member' };
 
 const grant = (words, holds = () => true) => ({ words, holds });
 

@@ -1,0 +1,10 @@
+const lettersOf = (name) =>
+  name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s'’.-]/g, '')
+    .toLowerCase();
+
+/** Whether two of one family's children are one: the same name, loosely, and no clash of birthdays. */
+export const isSameChild = (one, other) =>
+  lettersOf(one.name) === lettersOf(other.name) &&
+  (!one.dateOfBirth || !other.dateOfBirth || one.dateOfBirth === other.dateOfBirth);

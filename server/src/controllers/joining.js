@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { codeEntry, whoJoins } from '#rules/schemas/clubs.js';
+import { out } from '#rules/schemas/common.js';
+import { declineInvitation, describeInvitation } from '../services/invitations.js';
+import { acceptInvitation, joinByCode, previewClub } from '../services/joining.js';
+import { club, clubFromOutside } from './replies/clubs.js';
+import { child } from './replies/members.js';
+
+export default [
+  {
+    route: 'POST /clubs/preview',
+    summary: 'See which club a join code is for',
+    scope: 'account',
+    body: codeEntry,
+    reply: clubFromOutside.extend({ joined: out.flag, hasInvitation: out.flag }),
+    handle: (call, { body }) => previewClub(call, body.joinCode),
+  },
+  {
+    route: 'POST /clubs/join',
+    summary: 'Join a club by its code',
+    scope: 'account',
+    body: codeEntry.extend(whoJoins.shape),
+    reply: club,
+    handle: (call, { body }) => joinByCode(call, body),
+  },
+  {
+    route: 'GET /clubs/:id/invitation',
+    summary: 'Read my invitation to a club',
+    scope: 'account',
+    reply: z.object({
+      club: clubFromOutside,
+      role: out.text,
+      senderName: out.text.nullable(),
+      children: z.array(child),
+      expiresAt: out.instant,
+    }),
+    handle: (call, { params }) => describeInvitation(call, params.id),
+  },
+  {
+    route: 'POST /clubs/:id/accept',
+    summary: 'Accept my invitation to a club',
+    scope: 'account',
+    body: whoJoins,
+    reply: club,
+    handle: (call, { params, body }) => acceptInvitation(call, params.id, body),
+  },
+  {
+    route: 'POST /clubs/:id/decline',
+    summary: 'Decline my invitation to a club',
+    scope: 'account',
+    reply: null,
+    handle: (call, { params }) => declineInvitation(call, params.id),
+  },
+];

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import { clubActions, may } from '#rules/permissions.js';
+import { conflict, Refusal } from '../refusals.js';
+import { pageOfMyClubs } from '../repositories/acrossClubs/picker.js';
+import { currentClub, insertClub, lockClub, saveClub } from '../repositories/clubs.js';
+import { activateMembers } from '../repositories/members.js';
+import { hasPriceAboveZero } from '../repositories/prices.js';
+import { addAnnouncementsThread } from '../repositories/threads.js';
+import { inClub } from '../repositories/walls.js';
+import { writeToLog } from './clubLog.js';
+import { unusedJoinCode } from './joinCodes.js';
+import { tellClub, tellUsers } from './live.js';
+
+const CURRENCY_FIXED = 'The currency cannot change now that the club has set a price';
+
+/** Has these people's open apps fetch their list of clubs again. */
+export const refreshPickers = (call, userIds) =>
+  tellUsers(call, userIds, { type: 'changed', what: ['clubs'] });
+
+export async function listMyClubs(call, query) {
+  const { items, next } = await pageOfMyClubs(call, query);
+  const withCan = (club) => ({ ...club, can: club.status === 'active' ? clubActions(club.role) : [] });
+  return { items: items.map(withCan), next };
+}
+
+/** The club as the caller's role may see it. */
+export async function describeClub(call) {
+  const { joinCode, joinByCode, platformFeeFlat, ...club } = await currentClub(call);
+  const forEveryone = { ...club, role: call.role, status: 'active', can: clubActions(call.role) };
+  if (!may(call, 'club.manage')) return forEveryone;
+  return {
+    ...forEveryone,
+    joinCode,
+    joinByCode,
+    joinLink: `${call.settings.publicUrl}/join/${joinCode}`,
+    platformFeeFlat,
+    currencyFixed: await hasPriceAboveZero(call),
+  };
+}
+
+export function startClub(account, details) {
+  const { user, settings } = account;
+  if (settings.clubStarters && !settings.clubStarters.includes(user.email)) {
+    throw new Refusal(403, 'forbidden', 'Ask whoever runs this Hatstand to let you start a club');
+  }
+  return inClub(account, randomUUID(), async (call) => {
+    const platformFeeFlat = settings.platformFeeFlat[details.currency] ?? settings.platformFeeFlat.any;
+    await insertClub(call, { ...details, platformFeeFlat, joinCode: await unusedJoinCode(call) });
+    await activateMembers(call, [{ personRef: user.id, role: 'committee' }]);
+    await addAnnouncementsThread(call);
+    await writeToLog(call, { kind: 'club.started' });
+    await refreshPickers(call, [user.id]);
+    return describeClub({ ...call, role: 'committee' });
+  });
+}
+
+function entriesFor({ joinByCode, ...settings }) {
+  const fields = Object.keys(settings);
+  return [
+    ...(fields.length > 0 ? [{ kind: 'club.changed', details: { fields } }] : []),
+    ...(joinByCode === undefined ? [] : [{ kind: joinByCode ? 'code.turnedOn' : 'code.turnedOff' }]),
+  ];
+}
+
+export async function changeClub(call, wanted) {
+  const club = await lockClub(call);
+  const changes = Object.fromEntries(
+    Object.entries(wanted).filter(([field, value]) => value !== club[field]),
+  );
+  if (changes.currency && (await hasPriceAboveZero(call))) {
+    throw conflict('currency_fixed', CURRENCY_FIXED, { currency: CURRENCY_FIXED });
+  }
+  if (Object.keys(changes).length > 0) {
+    await saveClub(call, changes);
+    await writeToLog(call, ...entriesFor(changes));
+    await tellClub(call, ['club', 'clubs']);
+  }
+  return describeClub(call);
+}
+
+export async function renewJoinCode(call) {
+  await saveClub(call, { joinCode: await unusedJoinCode(call) });
+  await writeToLog(call, { kind: 'code.renewed' });
+  await tellClub(call, ['club'], 'club.manage');
+  return describeClub(call);
+}

@@ -1,0 +1,108 @@
+import { conflict, invalid, Refusal } from '../refusals.js';
+import { findClubByCode } from '../repositories/acrossClubs/joining.js';
+import { nameInvitee } from '../repositories/clubLog.js';
+import { lockClub } from '../repositories/clubs.js';
+import { deleteInvitation, findInvitationTo } from '../repositories/invitations.js';
+import { activateMembers, changeMembers, findActivePerson, listFamilyRows } from '../repositories/members.js';
+import { acrossClubs, inClub } from '../repositories/walls.js';
+import { logMemberChange } from './clubLog.js';
+import { describeClub, refreshPickers } from './clubs.js';
+import { listDependants, matchOrAddDependants } from './dependants.js';
+import { myInvitation } from './invitations.js';
+import { takeTurn } from './seats.js';
+
+const WRONG_CODE = 'No club has this code. Check it, or ask the club for its latest one';
+
+const wrongCode = () => new Refusal(404, 'not_found', WRONG_CODE, { fields: { joinCode: WRONG_CODE } });
+
+const wasRemoved = (who) =>
+  conflict('removed', `The committee removed ${who} from this club. Ask them for an invitation`);
+
+async function bringDependants(call, dependantIds) {
+  const own = (await listDependants(call)).map(({ id }) => id);
+  if (!dependantIds.every((id) => own.includes(id))) {
+    throw invalid({ dependantIds: 'Choose from your own dependants' });
+  }
+  const arriving = new Set(dependantIds);
+  for (const { personRef, name, status, removed } of await listFamilyRows(call, call.user.id)) {
+    if (removed && arriving.has(personRef)) throw wasRemoved(name);
+    if (status === 'active') arriving.delete(personRef);
+  }
+  if (arriving.size === 0) return;
+  await activateMembers(
+    call,
+    [...arriving].map((personRef) => ({ personRef, role: 'member' })),
+  );
+  await logMemberChange(call, ...[...arriving].map((personRef) => ({ kind: 'dependant.joined', personRef })));
+}
+
+/** Brings the caller in, unless they are in already, and their chosen dependants. Gives the club. */
+async function bringFamily(call, { role, kind }, { dependantIds, guardianOnly }) {
+  const already = await findActivePerson(call, call.user.id);
+  if (!already) {
+    await activateMembers(call, [
+      { personRef: call.user.id, role, guardianOnly: guardianOnly && dependantIds.length > 0 },
+    ]);
+    await logMemberChange(call, { kind, details: { role } });
+  }
+  await bringDependants(call, dependantIds);
+  await refreshPickers(call, [call.user.id]);
+  return describeClub({ ...call, role: already?.role ?? role });
+}
+
+async function joinAsInvited(call, { id, role, children }, who) {
+  const family = (await listFamilyRows(call, call.user.id)).map(({ personRef }) => personRef);
+  await changeMembers(call, family, { removed: false });
+  await nameInvitee(call, id, call.user.id);
+  await deleteInvitation(call, id);
+
+  // A club's role cannot write to `people`, which belongs to no club.
+  const named = await acrossClubs(call, (account) => matchOrAddDependants(account, children));
+  const dependantIds = [...who.dependantIds, ...named];
+  return bringFamily(call, { role, kind: 'invitation.accepted' }, { ...who, dependantIds });
+}
+
+export function acceptInvitation(account, clubId, who) {
+  return inClub(account, clubId, async (call) => {
+    await lockClub(call);
+    return joinAsInvited(call, await myInvitation(call), who);
+  });
+}
+
+async function clubOpenTo(account, joinCode) {
+  const club = await findClubByCode(account, joinCode);
+  if (!club?.joinByCode) throw wrongCode();
+  return club;
+}
+
+/** What someone who holds the code sees before they join. */
+export async function previewClub(account, joinCode) {
+  const club = await clubOpenTo(account, joinCode);
+  return inClub(account, club.id, async (call) => ({
+    ...club,
+    joined: Boolean(await findActivePerson(call, call.user.id)),
+    hasInvitation: Boolean(await findInvitationTo(call, call.user.email)),
+  }));
+}
+
+export async function joinByCode(account, { joinCode, ...who }) {
+  const { id } = await clubOpenTo(account, joinCode);
+  return inClub(account, id, async (call) => {
+    const club = await lockClub(call);
+    if (!club.joinByCode || club.joinCode !== joinCode) throw wrongCode();
+
+    const invitation = await findInvitationTo(call, call.user.email);
+    if (invitation) return joinAsInvited(call, invitation, who);
+
+    const family = await listFamilyRows(call, call.user.id);
+    const before = family.find(({ personRef }) => personRef === call.user.id);
+    if (before?.removed) throw wasRemoved('you');
+    return bringFamily(call, { role: 'member', kind: 'member.joined' }, who);
+  });
+}
+
+export async function putDependantIn(call, dependantId) {
+  await takeTurn(call, 'family.enrol');
+  await bringDependants(call, [dependantId]);
+  await refreshPickers(call, [call.user.id]);
+}

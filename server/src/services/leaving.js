@@ -1,0 +1,72 @@
+import { deleteInvitationsTo, listClubIdsOf } from '../repositories/acrossClubs/joining.js';
+import { saveClub } from '../repositories/clubs.js';
+import { withdrawAllInvitations, withdrawInvitationTo } from '../repositories/invitations.js';
+import {
+  changeMembers,
+  findActivePerson,
+  findAnotherAdult,
+  listFamilyRows,
+} from '../repositories/members.js';
+import { inClub } from '../repositories/walls.js';
+import { logMemberChange } from './clubLog.js';
+import { refreshPickers } from './clubs.js';
+import { announceRole, giveUpSeat, takeTurn } from './seats.js';
+
+async function letGo(call, personRefs) {
+  await changeMembers(call, personRefs, { status: 'left' });
+}
+
+async function closeClub(call) {
+  await saveClub(call, { closedAt: call.now, joinByCode: false });
+  await withdrawAllInvitations(call);
+}
+
+/** An adult goes, and their dependants with them. */
+async function letFamilyGo(call, club, { personRef, role, email }, reason) {
+  if (!(await findAnotherAdult(call, personRef))) await closeClub(call);
+  else if (role === 'committee') await giveUpSeat(call, club, personRef);
+
+  const family = (await listFamilyRows(call, personRef)).map((member) => member.personRef);
+  await letGo(call, family);
+  await withdrawInvitationTo(call, email);
+  await announceRole(call, personRef, null, reason);
+}
+
+export async function leaveClub(call) {
+  const club = await takeTurn(call, 'club.leave');
+  await letFamilyGo(call, club, await findActivePerson(call, call.user.id), `You have left ${club.name}`);
+  await logMemberChange(call, { kind: 'member.left' });
+}
+
+export async function takeDependantOut(call, dependantId) {
+  await takeTurn(call, 'family.enrol');
+  if (!(await findActivePerson(call, dependantId))) return;
+  await letGo(call, [dependantId]);
+  await logMemberChange(call, { kind: 'dependant.left', personRef: dependantId });
+  await refreshPickers(call, [call.user.id]);
+}
+
+/** Committee removes an adult with their dependants, or one dependant. */
+export async function removeFromClub(call, club, member) {
+  const { personRef, guardianId } = member;
+  if (personRef === call.user.id) return leaveClub(call);
+  if (guardianId === call.user.id) return takeDependantOut(call, personRef);
+
+  if (guardianId) {
+    await letGo(call, [personRef]);
+    await refreshPickers(call, [guardianId]);
+  } else {
+    await letFamilyGo(call, club, member, `The committee has removed you from ${club.name}`);
+  }
+  await changeMembers(call, [personRef], { removed: true });
+  await logMemberChange(call, { kind: 'member.removed', personRef });
+}
+
+/** For an account about to be deleted. It refuses if that would leave a club's adults with no committee. */
+export async function leaveEveryClub(account) {
+  for (const clubId of await listClubIdsOf(account, account.user.id)) {
+    await inClub(account, clubId, leaveClub);
+  }
+  // An address that was never verified may be someone else's, and so may its invitations.
+  if (account.user.verified) await deleteInvitationsTo(account, account.user.email);
+}
