@@ -38,7 +38,7 @@ export function startNode(args, env) {
   return { child, output, ended, stop: () => endWith('SIGTERM'), kill: () => endWith('SIGKILL') };
 }
 
-export const startHatstandProcess = (args, env) => startNode([MAIN, ...args], env);
+export const startHatstandProcess = (args, env) => startNode([main, ...args], env);
 
 /** Runs `hatstand ...args` to its end. */
 export function runHatstand(args, env = {}) {
@@ -57,7 +57,7 @@ export async function assertRefused(args, env, reason) {
 export async function startServerProcess(env, main = MAIN) {
   const port = Number(env.PORT) || (await freePort());
   const url = `http://127.0.0.1:${port}`;
-  const server = startHatstandProcess([], { ...env, PORT: String(port), LOG_LEVEL: 'info' });
+  const server = startHatstandProcess([], { ...env, PORT: String(port), LOG_LEVEL: 'info' }, main);
   // The port may since have gone to another test's server, so only our own child's word counts.
   while (!server.output.stdout.includes('"listening"')) {
     const end = await Promise.race([server.ended, pause(POLL_MS)]);
