@@ -8,6 +8,14 @@ const IDLE_TIMEOUT_MS = 5 * 60_000;
 const KEEP_ALIVE_MS = 30_000;
 const RELISTEN_MS = 500;
 
+const CONNECTION_SETTINGS = [
+  VALUE_SETTINGS,
+  // By default, a schema named after the user would come first and take our tables.
+  'set search_path = public',
+  // Compiling a plan takes far longer than running any query of ours.
+  'set jit = off',
+].join('; ');
+
 // A lost connection fails its queries and ends, and both are handled. Unheard, this event would crash us.
 const tolerateLoss = (client) => client.on('error', () => {});
 
@@ -63,8 +71,7 @@ export function openPostgres(connectionString, log) {
     max: POOL_SIZE,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     pipeline: true,
-    // Compiling a plan takes far longer than running any query of ours.
-    onConnect: (client) => tolerateLoss(client).query(`${VALUE_SETTINGS}; set jit = off`),
+    onConnect: (client) => tolerateLoss(client).query(CONNECTION_SETTINGS),
   });
   pool.on('error', (error) => log.warn({ error: redactedError(error) }, 'lost an idle database connection'));
   const listeners = [];
