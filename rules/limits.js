@@ -15,5 +15,7 @@ export const LIMITS = {
   devices: 20,
   dependants: 50,
   invitationDays: 30,
+  repeats: 53,
+  peopleInOneBooking: 20,
   amount: 100_000_000,
 };

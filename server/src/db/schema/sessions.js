@@ -1,4 +1,5 @@
-import { index, integer, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { clubTable, inSameClub } from './clubs.js';
 import { id, instant } from './columns.js';
 import { clubMembers } from './members.js';
@@ -24,8 +25,12 @@ export const sessions = clubTable(
     updatedAt: instant().notNull(),
   },
   (t) => [
-    index('sessions_by_start').on(t.clubId, t.startsAt, t.id),
-    index('sessions_by_coach').on(t.coachId, t.startsAt),
+    index('sessions_by_start').on(t.clubId, t.startsAt, t.id, t.endsAt),
+    index('sessions_by_category').on(t.clubId, t.category, t.startsAt, t.id, t.endsAt),
+    index('sessions_by_coach').on(t.coachId, t.clubId, t.startsAt, t.id),
+    index('sessions_by_length').on(t.clubId, sql`(${t.endsAt} - ${t.startsAt})`),
+    index('sessions_by_repeat').on(t.repeatId, t.startsAt),
+    unique('sessions_start').on(t.id, t.startsAt),
     inSameClub('sessions_coach', t.coachId, clubMembers.personRef),
   ],
 );

@@ -1,0 +1,71 @@
+// Every change of a booking's state happens here. Each function takes stored bookings, or sessions,
+// whose sessions the caller has locked.
+import { holdEndFrom, isOpen } from '#rules/places.js';
+import { dueAPlace, lapsedHolds, setBookingState } from '../repositories/bookings.js';
+import { tellClub } from './live.js';
+import { notify } from './notify.js';
+
+// A family that cancels or leaves needs no telling, and a cancelled session has a notice of its own.
+const NOTICE_OF_REASON = { by_club: 'booking.cancelled', hold_lapsed: 'booking.lapsed' };
+
+export const idsOf = (rows) => rows.map(({ id }) => id);
+
+export const tellOfSessions = (call) => tellClub(call, ['sessions', 'bookings']);
+
+/** Sends one notice about each session to the families of its bookings. */
+export async function notifyFamilies(call, kind, bookings) {
+  const families = new Map();
+  for (const { sessionId, userId } of bookings) {
+    families.set(sessionId, (families.get(sessionId) ?? new Set()).add(userId));
+  }
+  for (const [sessionId, userIds] of families) {
+    await notify(call, { kind, userIds: [...userIds], data: { sessionId } });
+  }
+}
+
+async function changeState(call, bookings, state) {
+  if (bookings.length === 0) return [];
+  await setBookingState(call, idsOf(bookings), state);
+  await tellOfSessions(call);
+  return bookings.map((booking) => ({ ...booking, ...state }));
+}
+
+export const confirmBookings = (call, bookings, paidWith) =>
+  changeState(call, bookings, { status: 'confirmed', paidWith });
+
+const holdPlaces = (call, bookings) =>
+  changeState(call, bookings, { status: 'pending_payment', heldUntil: holdEndFrom(call.now) });
+
+/** Follow it with `settlePlaces`, which hands on the places. */
+export async function cancelBookings(call, bookings, cancelReason) {
+  await changeState(call, bookings, { status: 'cancelled', cancelReason });
+  if (NOTICE_OF_REASON[cancelReason]) await notifyFamilies(call, NOTICE_OF_REASON[cancelReason], bookings);
+}
+
+/** Gives each booking its place, whether it is new or has waited: for good if it is free, or else on hold. */
+async function givePlaces(call, bookings) {
+  const free = bookings.filter(({ price }) => price === 0);
+  const owing = bookings.filter(({ price }) => price > 0);
+  return [...(await confirmBookings(call, free, 'free')), ...(await holdPlaces(call, owing))];
+}
+
+async function expireHolds(call, sessions) {
+  await cancelBookings(call, await lapsedHolds(call, idsOf(sessions)), 'hold_lapsed');
+}
+
+async function promoteWaiting(call, sessions, newIds) {
+  const open = sessions.filter((session) => isOpen(session, call.now));
+  const placed = await givePlaces(call, await dueAPlace(call, idsOf(open)));
+  const promotedTo = (wanted) => placed.filter(({ id, status }) => status === wanted && !newIds.has(id));
+  await notifyFamilies(call, 'booking.promoted', promotedTo('confirmed'));
+  await notifyFamilies(call, 'booking.offered', promotedTo('pending_payment'));
+}
+
+/**
+ * Cancels lapsed holds, then gives every free place to the front of the waitlist. A new booking starts
+ * at the back of it, so it can pass nobody. Those in `justMade` get no notice of their place.
+ */
+export async function settlePlaces(call, sessions, justMade = []) {
+  await expireHolds(call, sessions);
+  await promoteWaiting(call, sessions, new Set(idsOf(justMade)));
+}
