@@ -40,6 +40,24 @@ CREATE TABLE "sign_ins" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"person_ref" uuid NOT NULL,
+	"booked_by" uuid,
+	"turn" integer NOT NULL,
+	"status" text NOT NULL,
+	"paid_with" text NOT NULL,
+	"price" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"held_until" timestamp with time zone,
+	"cancel_reason" text,
+	CONSTRAINT "bookings_in_club" UNIQUE("id","club_id")
+);
+--> statement-breakpoint
+ALTER TABLE "bookings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "threads" (
 	"club_id" uuid NOT NULL,
 	"id" uuid PRIMARY KEY NOT NULL,
@@ -215,7 +233,8 @@ CREATE TABLE "sessions" (
 	"status" text NOT NULL,
 	"repeat_id" uuid,
 	"updated_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "sessions_in_club" UNIQUE("id","club_id")
+	CONSTRAINT "sessions_in_club" UNIQUE("id","club_id"),
+	CONSTRAINT "sessions_start" UNIQUE("id","starts_at")
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -224,6 +243,11 @@ ALTER TABLE "codes" ADD CONSTRAINT "codes_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_booked_by_people_id_fk" FOREIGN KEY ("booked_by") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session" FOREIGN KEY ("session_id","club_id") REFERENCES "public"."sessions"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_person" FOREIGN KEY ("person_ref","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_start" FOREIGN KEY ("session_id","starts_at") REFERENCES "public"."sessions"("id","starts_at") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_subject" FOREIGN KEY ("subject_id","club_id") REFERENCES "public"."sessions"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -254,6 +278,11 @@ CREATE INDEX "refresh_tokens_sign_in" ON "refresh_tokens" USING btree ("sign_in_
 CREATE INDEX "refresh_tokens_end" ON "refresh_tokens" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "sign_ins_last_use" ON "sign_ins" USING btree ("last_used_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_once" ON "bookings" USING btree ("session_id","person_ref") WHERE "bookings"."status" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "bookings_by_turn" ON "bookings" USING btree ("session_id","turn");--> statement-breakpoint
+CREATE INDEX "bookings_by_person" ON "bookings" USING btree ("person_ref","club_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_booker" ON "bookings" USING btree ("booked_by");--> statement-breakpoint
+CREATE INDEX "bookings_held" ON "bookings" USING btree ("held_until") WHERE "bookings"."held_until" is not null;--> statement-breakpoint
 CREATE INDEX "threads_by_subject" ON "threads" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "log_entries_in_order" ON "log_entries" USING btree ("club_id","position");--> statement-breakpoint
 CREATE INDEX "log_entries_by_actor" ON "log_entries" USING btree ("actor_id");--> statement-breakpoint
@@ -272,8 +301,12 @@ CREATE INDEX "outbox_email" ON "outbox" USING btree ("email") WHERE "outbox"."em
 CREATE INDEX "outbox_push_token" ON "outbox" USING btree ("push_token_id");--> statement-breakpoint
 CREATE INDEX "people_guardian" ON "people" USING btree ("guardian_id");--> statement-breakpoint
 CREATE INDEX "rate_counters_reset" ON "rate_counters" USING btree ("resets_at");--> statement-breakpoint
-CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("club_id","starts_at","id");--> statement-breakpoint
-CREATE INDEX "sessions_by_coach" ON "sessions" USING btree ("coach_id","starts_at");--> statement-breakpoint
+CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("club_id","starts_at","id","ends_at");--> statement-breakpoint
+CREATE INDEX "sessions_by_category" ON "sessions" USING btree ("club_id","category","starts_at","id","ends_at");--> statement-breakpoint
+CREATE INDEX "sessions_by_coach" ON "sessions" USING btree ("coach_id","club_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_by_length" ON "sessions" USING btree ("club_id",("ends_at" - "starts_at"));--> statement-breakpoint
+CREATE INDEX "sessions_by_repeat" ON "sessions" USING btree ("repeat_id","starts_at");--> statement-breakpoint
+CREATE POLICY "this_club" ON "bookings" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("bookings"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "threads" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("threads"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "log_entries" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("log_entries"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "clubs" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("clubs"."id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
