@@ -38,7 +38,7 @@ export function startNode(args, env) {
   return { child, output, ended, stop: () => endWith('SIGTERM'), kill: () => endWith('SIGKILL') };
 }
 
-export const startHatstandProcess = (args, env) => startNode([main, ...args], env);
+export const startHatstandProcess = (args, env, main = MAIN) => startNode([main, ...args], env);
 
 /** Runs `hatstand ...args` to its end. */
 export function runHatstand(args, env = {}) {
