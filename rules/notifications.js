@@ -1,6 +1,3 @@
-/** What a notice can be about. Each topic is the name of a switch. */
-export const TOPICS = ['reminders', 'chat', 'announcements', 'changes'];
-
 export const LEAD_HOURS = [1, 3, 24];
 
 export const DEFAULT_SWITCHES = {
@@ -16,4 +13,5 @@ export const DEFAULT_SWITCHES = {
 /** The app makes this channel, and the server names it in every push to Android. */
 export const ANDROID_CHANNEL = 'clubs';
 
+/** A notice's topic is the name of its switch. */
 export const wants = (switches, topic) => switches[topic] && !switches.allOff;

@@ -43,9 +43,12 @@ export async function queueForUsers({ db, now, clubId }, { data, email = null, .
   return rows.map(({ lane }) => lane);
 }
 
-export async function queueForAddress({ db, now, clubId }, { mailLane: lane, kind, data, email }) {
-  await db.insert(outbox).values({ lane, kind, data, fromClubId: clubId, email, queuedAt: now, dueAt: now });
-  return [lane];
+export async function queueLetters({ db, now, clubId }, { mailLane, kind, letters }) {
+  await db.execute(sql`
+    insert into ${outbox} (lane, kind, data, from_club_id, email, queued_at, due_at)
+    select ${mailLane}, ${kind}, data, ${clubId}, email, ${now}, ${now}
+    from json_to_recordset(${JSON.stringify(letters)}::text::json) letter (email text, data jsonb)`);
+  return [mailLane];
 }
 
 const mailStranded = prepared(

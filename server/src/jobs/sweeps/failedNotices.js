@@ -1,7 +1,7 @@
-import { subDays } from 'date-fns/subDays';
+import { earlier } from '../../moments.js';
 import { deleteFailedBefore } from '../../repositories/outbox.js';
 
-const KEPT_DAYS = 30;
+const KEPT_FOR = { days: 30 };
 
 export default (system) =>
-  system.transaction((call) => deleteFailedBefore(call, subDays(call.now, KEPT_DAYS).toISOString()));
+  system.transaction((call) => deleteFailedBefore(call, earlier(call.now, KEPT_FOR)));

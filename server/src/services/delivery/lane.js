@@ -1,5 +1,5 @@
 import { addAbortListener } from 'node:events';
-import { addSeconds } from 'date-fns/addSeconds';
+import { later } from '../../moments.js';
 import { deleteTokens } from '../../repositories/devices.js';
 import { claimDue, deleteRows, recordFailures } from '../../repositories/outbox.js';
 import { wordRows } from './wording.js';
@@ -10,8 +10,6 @@ const PATIENCE_ON_STOPPING_MS = 3000;
 const CLAIM_SECONDS = 90;
 const FIRST_RETRY_SECONDS = 5;
 const LONGEST_RETRY_SECONDS = 15 * 60;
-
-const secondsAfter = ({ now }, seconds) => addSeconds(now, seconds).toISOString();
 
 const backOff = (tries) => Math.min(FIRST_RETRY_SECONDS * 2 ** (tries - 1), LONGEST_RETRY_SECONDS);
 
@@ -30,7 +28,8 @@ async function withPatience(stopping, work) {
 
 async function settle(call, claimed, unsent) {
   const done = claimed.filter(({ id }) => !unsent.some((row) => row.id === id));
-  const retryAt = ({ failed, tries }) => (failed.forGood ? null : secondsAfter(call, backOff(tries)));
+  const retryAt = ({ failed, tries }) =>
+    failed.forGood ? null : later(call.now, { seconds: backOff(tries) });
   await deleteRows(
     call,
     done.map(({ id }) => id),
@@ -48,7 +47,11 @@ async function settle(call, claimed, unsent) {
 /** Gives whether there may be more to send now. */
 async function sendBatch(system, stopping, { lane, atOnce, addressed, send }) {
   const { claimed, rows } = await system.transaction(async (call) => {
-    const due = await claimDue(call, { lane, most: atOnce, until: secondsAfter(call, CLAIM_SECONDS) });
+    const due = await claimDue(call, {
+      lane,
+      most: atOnce,
+      until: later(call.now, { seconds: CLAIM_SECONDS }),
+    });
     return { claimed: due, rows: await addressed(call, due) };
   });
   if (claimed.length === 0) return false;

@@ -1,12 +1,12 @@
-import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { milliseconds } from 'date-fns/milliseconds';
 import { DEFAULT_SWITCHES, wants } from '#rules/notifications.js';
+import { CODE_MINUTES } from '#rules/schemas/accounts.js';
 import { redactedError } from '../../db/errors.js';
+import { later } from '../../moments.js';
 import { activeAmong } from '../../repositories/audience.js';
 import { inClub } from '../../repositories/walls.js';
 import { noticeOf } from './notices.js';
 
-const lifeOf = ({ code }) => milliseconds(code ? { minutes: 10 } : { days: 3 });
+const lifeOf = ({ code }) => (code ? { minutes: CODE_MINUTES } : { days: 3 });
 
 const usersOf = (rows) => [...new Set(rows.map(({ userId }) => userId).filter(Boolean))];
 
@@ -26,7 +26,7 @@ async function wordInClub(call, notice, wanting) {
   return rows
     .filter(({ userId }) => words.only?.includes(userId) ?? true)
     .map((row) => {
-      const expiresAt = words.expiresAt ?? addMilliseconds(row.queuedAt, lifeOf(notice)).toISOString();
+      const expiresAt = words.expiresAt ?? later(row.queuedAt, lifeOf(notice));
       if (expiresAt > call.now) return { ...row, notice, words, expiresAt };
       return { ...row, failed: { reason: row.failure ?? 'It waited too long to be sent', forGood: true } };
     });
