@@ -217,6 +217,15 @@ CREATE TABLE "rate_counters" (
 );
 --> statement-breakpoint
 ALTER TABLE "rate_counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"device_id" text NOT NULL,
+	CONSTRAINT "reminders_once" PRIMARY KEY("user_id","session_id","starts_at","device_id")
+);
+--> statement-breakpoint
+ALTER TABLE "reminders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"club_id" uuid NOT NULL,
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -267,6 +276,7 @@ ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_push_token_id_push_tokens_id_fk" FOREIGN KEY ("push_token_id") REFERENCES "public"."push_tokens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "people" ADD CONSTRAINT "people_guardian_id_people_id_fk" FOREIGN KEY ("guardian_id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_id_people_id_fk" FOREIGN KEY ("id") REFERENCES "public"."people"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_coach_id_people_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_coach" FOREIGN KEY ("coach_id","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -301,6 +311,7 @@ CREATE INDEX "outbox_email" ON "outbox" USING btree ("email") WHERE "outbox"."em
 CREATE INDEX "outbox_push_token" ON "outbox" USING btree ("push_token_id");--> statement-breakpoint
 CREATE INDEX "people_guardian" ON "people" USING btree ("guardian_id");--> statement-breakpoint
 CREATE INDEX "rate_counters_reset" ON "rate_counters" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "reminders_by_start" ON "reminders" USING btree ("starts_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_start" ON "sessions" USING btree ("club_id","starts_at","id","ends_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_category" ON "sessions" USING btree ("club_id","category","starts_at","id","ends_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_coach" ON "sessions" USING btree ("coach_id","club_id","starts_at","id");--> statement-breakpoint
