@@ -40,7 +40,7 @@ function useRoleChanges(clubs) {
     caches.keepOnly(clubs.map((club) => club.id));
     clubs
       .filter((club) => roles.has(club.id) && roles.get(club.id) !== club.role)
-      .forEach((club) => caches.changeRole(club.id));
+      .forEach((club) => caches.of(club.id).changeRole());
   }, [clubs, caches]);
 }
 

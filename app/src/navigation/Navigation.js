@@ -10,18 +10,11 @@ import { Workers } from './Workers';
 
 function SignedIn({ userId, arrivals }) {
   const whereabouts = useWhereabouts(userId);
+  if (!whereabouts) return <Splash />;
   return (
-    <CacheProvider>
-      <MyClubsProvider>
-        {whereabouts ? (
-          <Stage stage="account" arrivals={arrivals} whereabouts={whereabouts}>
-            <Workers />
-          </Stage>
-        ) : (
-          <Splash />
-        )}
-      </MyClubsProvider>
-    </CacheProvider>
+    <Stage stage="account" arrivals={arrivals} whereabouts={whereabouts}>
+      <Workers />
+    </Stage>
   );
 }
 
@@ -36,5 +29,11 @@ export function Navigation() {
   if (!ready || !started) return <Splash />;
   if (!user) return <Stage key="welcome" stage="welcome" arrivals={arrivals} />;
   if (!user.verified) return <Stage key={user.id} stage="unverified" arrivals={arrivals} />;
-  return <SignedIn key={user.id} userId={user.id} arrivals={arrivals} />;
+  return (
+    <CacheProvider key={user.id}>
+      <MyClubsProvider>
+        <SignedIn userId={user.id} arrivals={arrivals} />
+      </MyClubsProvider>
+    </CacheProvider>
+  );
 }

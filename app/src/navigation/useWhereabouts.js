@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useClubs } from '../context/ClubContext';
 import { readInTab, writeInTab } from '../utils/browserTabs';
 import { readStored, storageKey, writeStored } from '../utils/storage';
 
@@ -17,6 +18,11 @@ async function loadWhereabouts(userId) {
   return {
     activeClubId: () => kept.clubId,
     lastTab: (clubId) => kept.tabs[clubId],
+    keepOnly(clubIds) {
+      const tabs = Object.fromEntries(Object.entries(kept.tabs).filter(([id]) => clubIds.includes(id)));
+      const next = { clubId: clubIds.includes(kept.clubId) ? kept.clubId : null, tabs };
+      if (JSON.stringify(next) !== JSON.stringify(kept)) keep(next);
+    },
     enterClub: (clubId) => keep({ ...kept, clubId }),
     showTab: (clubId, tab) => keep({ ...kept, tabs: { ...kept.tabs, [clubId]: tab } }),
   };
@@ -24,7 +30,11 @@ async function loadWhereabouts(userId) {
 
 /** The person's active club, and the tab each club was left on. Null until read from the device. */
 export function useWhereabouts(userId) {
+  const { clubs, query } = useClubs();
   const [whereabouts, setWhereabouts] = useState(null);
   useEffect(() => void loadWhereabouts(userId).then(setWhereabouts), [userId]);
+  useEffect(() => {
+    if (query.data) whereabouts?.keepOnly(clubs.map((club) => club.id));
+  }, [whereabouts, clubs, query.data]);
   return whereabouts;
 }

@@ -91,7 +91,11 @@ export function createAccountStore() {
   }
 
   const request = (method, path, body) => state.connection.request({ method, path, body });
-  const updateUser = async (...call) => enterEverywhere({ user: await request(...call) });
+
+  async function updateUser(...call) {
+    const user = await request(...call);
+    if (user.id === state.user?.id) await enterEverywhere({ user });
+  }
 
   return {
     subscribe,

@@ -1,6 +1,7 @@
-// A key need only differ from the same person's other keys. It is no secret.
-const newKey = () =>
-  [Date.now(), Math.random(), Math.random()].map((n) => n.toString(36).slice(-8)).join('-');
+import { getRandomValues } from 'expo-crypto';
+
+// Browsers have randomUUID only over HTTPS.
+const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
 
 const outcomeUnknown = (error) => error.status === 0 || error.status >= 500;
 

@@ -15,6 +15,13 @@ const defaultOptions = {
   mutations: { networkMode: 'always', gcTime: 0 },
 };
 
+// A read that is under way may be from before the change, so it is left to finish and then made again.
+// Cancelling it would leave a busy club's list never finishing on a slow network.
+async function readAgain(client, query) {
+  if (query.state.fetchStatus === 'fetching') await query.promise.catch(() => {});
+  await client.invalidateQueries({ predicate: (other) => other === query }, { cancelRefetch: false });
+}
+
 /** One query client, stored on the device under `key` in at most `room()` bytes. */
 export function createCache(key, room) {
   const client = new QueryClient({ defaultOptions });
@@ -48,11 +55,26 @@ export function createCache(key, room) {
       persistQueryClientSubscribe(persistence);
     });
 
+  function refetch(what) {
+    const predicate = ({ queryKey: [path] }) => !what || what.includes(path.split(/[/?]/)[1]);
+    const queries = client.getQueryCache().findAll({ predicate });
+    return Promise.all(queries.map((query) => readAgain(client, query)));
+  }
+
   return {
     client,
+    refetch,
     restoring,
     isRestored: () => restored,
     save: () => restoring.then(() => persistQueryClientSave(persistence)),
+
+    /** Forgets what was read under another role, and refetches what is on screen. */
+    async changeRole() {
+      await restoring;
+      client.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+      await refetch();
+    },
+
     close() {
       closed = true;
       client.clear();

@@ -1,74 +1,62 @@
-import { keysUnder, removeStored, removeUnder, storageKey } from '../utils/storage';
+import { keysUnder, removeStored, storageKey } from '../utils/storage';
 import { createCache } from './cache';
 
 // Android gives AsyncStorage 6 MB in all and a browser about 5. The rest is left for unsent work.
 const ROOM_IN_ALL = 3_500_000;
 const ROOM_FOR_ONE = 1_000_000;
 
-const ACCOUNT = 'account';
-
-const about = (what) => ({
-  predicate: ({ queryKey: [path] }) => !what || what.includes(path.split('/')[1]),
-});
-
 /** One person's caches: one for what belongs to their account, and one for each club. */
 export function createCaches(userId) {
-  const prefix = storageKey(userId, 'cache');
-  const open = new Map();
-  let clubCount = null;
+  const clubsPrefix = storageKey(userId, 'club');
+  const byClub = new Map();
+  let myClubIds = null;
   let wiped = false;
 
-  const room = () => Math.min(ROOM_FOR_ONE, ROOM_IN_ALL / (clubCount + 1));
+  const room = () => Math.min(ROOM_FOR_ONE, ROOM_IN_ALL / (1 + (myClubIds?.length ?? 0)));
+  const account = createCache(storageKey(userId, 'cache'), room);
+  const everyCache = () => [account, ...byClub.values()];
 
-  function of(name = ACCOUNT) {
-    if (!open.has(name)) {
-      open.set(name, createCache(`${prefix}.${name}`, room));
-      if (wiped) open.get(name).close();
+  function of(clubId) {
+    if (!clubId) return account;
+    if (!byClub.has(clubId)) {
+      byClub.set(clubId, createCache(`${clubsPrefix}.${clubId}.cache`, room));
+      if (wiped) byClub.get(clubId).close();
     }
-    return open.get(name);
+    return byClub.get(clubId);
   }
 
-  function drop(clubId) {
-    open.get(clubId)?.close();
-    open.delete(clubId);
-    return removeStored(`${prefix}.${clubId}`);
+  async function wipeOtherClubs() {
+    const keys = await keysUnder(clubsPrefix);
+    const isOther = (text) => !myClubIds.some((clubId) => text.includes(clubId));
+    for (const clubId of [...byClub.keys()].filter(isOther)) {
+      byClub.get(clubId).close();
+      byClub.delete(clubId);
+    }
+    await Promise.all(keys.filter(isOther).map(removeStored));
   }
-
-  const refetchIn = (names, what) =>
-    Promise.all(names.map((name) => open.get(name)?.client.invalidateQueries(about(what))));
 
   return {
     /** A club's cache, or the account's when no club is named: `{ client, restoring }`. */
     of,
 
     /** Refetches, for the account and any club named, the paths that start with a word of `what`, or all. */
-    refetch: ({ clubId, what }) => refetchIn([ACCOUNT, clubId], what),
+    refetch: ({ clubId, what }) => Promise.all([account.refetch(what), byClub.get(clubId)?.refetch(what)]),
 
-    refetchEverywhere: (what) => refetchIn([...open.keys()], what),
+    refetchEverywhere: (what) => Promise.all(everyCache().map((cache) => cache.refetch(what))),
 
-    /** Forgets what was read under another role, and refetches what is on screen. */
-    async changeRole(clubId) {
-      const { client, restoring } = of(clubId);
-      await restoring;
-      client.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-      await refetchIn([clubId]);
+    /** Wipes every club but these from the device, and shares the room among them. */
+    keepOnly(clubIds) {
+      const lessRoom = myClubIds && clubIds.length > myClubIds.length;
+      myClubIds = clubIds;
+      if (lessRoom) clubIds.forEach((clubId) => of(clubId).save());
+      return wipeOtherClubs();
     },
 
-    /** Wipes every club but these, and shares the room among them. */
-    async keepOnly(clubIds) {
-      const lessRoom = clubCount !== null && clubIds.length > clubCount;
-      clubCount = clubIds.length;
-      const stored = (await keysUnder(prefix)).map((key) => key.slice(prefix.length + 1));
-      for (const name of new Set([...stored, ...open.keys()])) {
-        if (name !== ACCOUNT && !clubIds.includes(name)) await drop(name);
-        else if (lessRoom) of(name).save();
-      }
-    },
-
-    wipe() {
+    async wipe() {
       wiped = true;
-      open.forEach((cache) => cache.close());
-      return removeUnder(prefix);
+      everyCache().forEach((cache) => cache.close());
+      const keys = await keysUnder(storageKey(userId));
+      await Promise.all(keys.filter((key) => key.endsWith('.cache')).map(removeStored));
     },
   };
 }

@@ -21,6 +21,7 @@ export function createSocket(getToken) {
   let failures = 0;
   let sentToken = null;
   let refusedToken = null;
+  let renewing = false;
   let watchers = [];
   // At any moment the socket waits for one thing: the next try, the next ping, or an answer.
   let timer;
@@ -34,6 +35,7 @@ export function createSocket(getToken) {
     clearTimeout(timer);
     if (wire) Object.assign(wire, { onopen: null, onmessage: null, onclose: null }).close();
     wire = null;
+    renewing = false;
     if (!connected) return;
     connected = false;
     tell({ type: 'disconnected' });
@@ -62,11 +64,14 @@ export function createSocket(getToken) {
 
   function hear(frame) {
     after(QUIET_BEFORE_PING, ping);
-    if (frame.type === 'error' && frame.status === 401) {
+    if (frame.type === 'error' && frame.status === 401 && !renewing) {
+      renewing = true;
       refusedToken = sentToken;
       authenticate();
     }
-    if (frame.type !== 'ready' || connected) return tell(frame);
+    if (frame.type !== 'ready') return tell(frame);
+    renewing = false;
+    if (connected) return;
     connected = true;
     failures = 0;
     tell({ type: 'connected' });

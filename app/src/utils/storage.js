@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-/** A key such as hatstand.USER.marks. Signing out removes every key that starts with the person's id. */
+/**
+ * Signing out removes every key under storageKey(userId). Leaving a club, or being removed from it,
+ * removes every key under storageKey(userId, 'club', clubId).
+ */
 export const storageKey = (...parts) => ['hatstand', ...parts].join('.');
 
 /** Gives null for a value that is missing or unreadable. */

@@ -27,7 +27,7 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => require('node:crypto'));
 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
