@@ -18,8 +18,7 @@ function projectFor(platform) {
     resolver: support('resolver.cjs'),
     transform: { ...preset.transform, [SCRIPTS]: [support('transformer.cjs'), babelOptions] },
     testEnvironment: support('environment.mjs'),
-    setupFiles: [...preset.setupFiles, support('nativeModules.js')],
-    setupFilesAfterEnv: [support('eachTest.js')],
+    setupFilesAfterEnv: [support('nativeModules.js'), support('eachTest.js')],
   };
 }
 

@@ -6,6 +6,7 @@ import { reportCrash } from '../utils/crashReports';
 import { startAfresh } from '../utils/startAfresh';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { OverlayProvider } from './OverlayProvider';
 
 /** Stands in for a screen that threw while it was being drawn, and offers two ways back. */
 export class CrashBoundary extends Component {
@@ -21,19 +22,22 @@ export class CrashBoundary extends Component {
 
   render() {
     if (!this.state.crashed) return this.props.children;
+    // The app's own OverlayProvider went with the rest, and buttons need one.
     return (
-      <SafeAreaView role="main" edges={['top']} style={styles.underStatusBar}>
-        <ScrollView contentContainerStyle={styles.page}>
-          <EmptyState
-            icon="alert-circle-outline"
-            title="Something went wrong"
-            message="Hatstand could not show this screen. Everything you have saved is safe."
-            action={{ label: 'Try again', onPress: () => this.setState({ crashed: false }) }}
-          >
-            <Button kind="outline" label="Restart Hatstand" onPress={startAfresh} />
-          </EmptyState>
-        </ScrollView>
-      </SafeAreaView>
+      <OverlayProvider>
+        <SafeAreaView role="main" edges={['top']} style={styles.underStatusBar}>
+          <ScrollView contentContainerStyle={styles.page}>
+            <EmptyState
+              icon="alert-circle-outline"
+              title="Something went wrong"
+              message="Hatstand could not show this screen. Everything you have saved is safe."
+              action={{ label: 'Try again', onPress: () => this.setState({ crashed: false }) }}
+            >
+              <Button kind="outline" label="Restart Hatstand" onPress={startAfresh} />
+            </EmptyState>
+          </ScrollView>
+        </SafeAreaView>
+      </OverlayProvider>
     );
   }
 }

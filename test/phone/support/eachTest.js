@@ -5,8 +5,13 @@ import { collectComplaints } from '../../support/complaints';
 import { callsEnded, setOnline } from './network';
 
 configure({ asyncUtilTimeout: 15_000 });
+Error.stackTraceLimit = 12;
 
-let complaints;
+// React Navigation's stack still reads this part of React Native.
+const ALWAYS_EXPECTED = [/^InteractionManager has been deprecated/];
+
+let complaints = collectComplaints(ALWAYS_EXPECTED);
+for (const level of ['warn', 'error']) console[level] = (...parts) => complaints.hear(format(...parts));
 
 /** `expectInConsole(/pattern/)` lets the app write a matching warning or error during this test. */
 export const expectInConsole = (...patterns) => complaints.expect(...patterns);
@@ -14,10 +19,6 @@ export const expectInConsole = (...patterns) => complaints.expect(...patterns);
 beforeEach(() => {
   // A real server answers in its own time, so not every update can be inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  complaints = collectComplaints();
-  for (const level of ['warn', 'error']) {
-    jest.spyOn(console, level).mockImplementation((...parts) => complaints.hear(format(...parts)));
-  }
 });
 
 // Testing Library has closed the app by now. The next test gets a phone with a fresh install.
@@ -27,5 +28,8 @@ afterEach(async () => {
   jest.requireMock('expo-secure-store').keychain.clear();
   setOnline(true);
   globalThis.outsideJest.server.clock.reset();
-  expect(complaints.unexpected()).toEqual([]);
+
+  const unexpected = complaints.unexpected();
+  complaints = collectComplaints(ALWAYS_EXPECTED);
+  expect(unexpected).toEqual([]);
 });
