@@ -10,6 +10,7 @@
 //                    Between them, a route's rows must fill in every id that it takes.
 //   alone            the call changes who the caller is, so it gets callers of its own
 //   refuses(reply)   for a route that refuses another club's id with something other than an error
+import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { clientFor } from './client.js';
 import { addSession, enrol, signUp, startClub } from './people.js';
@@ -66,8 +67,9 @@ export async function makeWorld(server) {
 
 async function sendFrame(caller, frame) {
   const socket = await connectSocket(caller.server);
-  if (caller.token && frame.type !== 'auth') socket.send({ type: 'auth', token: caller.token });
-  const labelled = { clubId: caller.clubId, token: caller.token, clientId: 'asked', ...frame };
+  const labelled = { clubId: caller.clubId, token: caller.token, clientId: randomUUID(), ...frame };
+  // A caller whose socket cannot sign in is refused at this first frame.
+  if (caller.token) socket.send({ ...labelled, type: 'auth' });
   socket.send(labelled);
   // Frames are answered in order, so the refusal of this one comes after any answer to ours.
   socket.send({ type: 'no such type', clientId: 'last' });

@@ -12,7 +12,7 @@ export const newAddress = () => `${randomUUID()}@example.org`;
  * Someone signed in: `{ id, name, email, password, token, refreshToken }` and a client's methods.
  * They renew their token when the clock has moved. `person.in(club)` is the same person, calling that club.
  */
-function signedIn(server, { user, token, refreshToken }, password) {
+export function signedIn(server, { user, token, refreshToken }, password) {
   const tokens = { token, refreshToken };
   let issuedAt = timeOn(server);
   let renewal;
