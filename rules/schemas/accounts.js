@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { characterCount, email, out, requiredText, text } from './common.js';
+import { characterCount, email, requiredText, text } from './common.js';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
@@ -53,5 +53,3 @@ export const signInRenewal = z
     path: ['refreshToken'],
     error: 'Send the refresh token',
   });
-
-export const userReply = z.object({ id: out.id, name: out.text, email: out.text, verified: out.flag });

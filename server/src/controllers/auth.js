@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import {
   forgottenPassword,
   mailedCode,
@@ -7,16 +6,13 @@ import {
   signInDetails,
   signingInDevice,
   signInRenewal,
-  userReply,
 } from '#rules/schemas/accounts.js';
-import { out } from '#rules/schemas/common.js';
 import { withNetwork } from '../http/network.js';
 import { clearRefreshCookie, readRefreshCookie, setRefreshCookie } from '../http/refreshCookie.js';
 import { resetByCode, sendResetCode, signInByPassword } from '../services/accounts/passwords.js';
 import { register, resendVerification, verifyAddress } from '../services/accounts/registration.js';
 import { endSignIns, renewSignIn, SIGN_IN_LASTS } from '../services/accounts/signIns.js';
-
-const signedIn = z.object({ token: out.text, refreshToken: out.text.optional(), user: userReply });
+import { grant, user } from './replies/accounts.js';
 
 /** Puts the refresh token that `handle` gives in a cookie instead of the reply, if the caller asked. */
 const orAsCookie = (handle) => async (call, input, channel) => {
@@ -30,7 +26,7 @@ const wayIn = (details, signIn) => ({
   scope: 'public',
   steps: true,
   body: details.extend(signingInDevice.shape),
-  reply: signedIn,
+  reply: grant,
   handle: orAsCookie(withNetwork(signIn)),
 });
 
@@ -48,7 +44,7 @@ export default [
     scope: 'unverified',
     steps: true,
     body: mailedCode,
-    reply: userReply,
+    reply: user,
     handle: withNetwork(verifyAddress),
   },
   {
@@ -64,7 +60,7 @@ export default [
     scope: 'public',
     steps: true,
     body: signInRenewal,
-    reply: signedIn,
+    reply: grant,
     handle: orAsCookie((steps, { body }, { request }) =>
       renewSignIn(steps, body.cookie ? readRefreshCookie(steps.settings, request) : body.refreshToken),
     ),
@@ -74,12 +70,9 @@ export default [
     summary: 'Sign this device out',
     scope: 'unverified',
     reply: null,
-    async handle(call, input, { request, response }) {
+    async handle(call, input, channel) {
       await endSignIns(call, call.user.id, { only: call.signInId });
-      // By now another tab may have signed someone else in.
-      if (readRefreshCookie(call.settings, request)?.startsWith(call.signInId)) {
-        clearRefreshCookie(call.settings, response);
-      }
+      clearRefreshCookie(call, channel);
     },
   },
   {

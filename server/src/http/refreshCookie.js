@@ -19,7 +19,8 @@ export function setRefreshCookie(settings, response, refreshToken, lasts) {
   response.cookie(name, refreshToken, { ...options, maxAge: milliseconds(lasts) });
 }
 
-export function clearRefreshCookie(settings, response) {
+/** Clears the cookie if it is still the caller's. By now another tab may have signed someone else in. */
+export function clearRefreshCookie({ settings, signInId }, { request, response }) {
   const { name, options } = cookieFor(settings);
-  response.clearCookie(name, options);
+  if (readRefreshCookie(settings, request)?.startsWith(signInId)) response.clearCookie(name, options);
 }

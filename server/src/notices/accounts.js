@@ -26,4 +26,13 @@ export default {
     'move your account to this address',
     'Nobody can use your address without the code',
   ),
+  'account.moved': {
+    word: () => ({
+      title: 'Your e-mail address has changed',
+      text: [
+        'Your Hatstand account now has another e-mail address, and this one no longer signs in to it.',
+        "If you didn't do this, someone else knows your password. Ask each of your clubs to remove that account.",
+      ].join('\n\n'),
+    }),
+  },
 };

@@ -42,7 +42,7 @@ export async function mailCode(call, purpose, user, email = user.email) {
 async function judge(call, { code, network, ...slot }) {
   const key = keyOf(slot);
   const held = await lockLiveCode(call, key);
-  const allowances = [wrongCodesFromNetwork(network), wrongCodesForAddress(slot.address)];
+  const allowances = [wrongCodesFromNetwork(network), wrongCodesForAddress(held?.email ?? slot.address)];
   await demandAllowance(call, allowances);
   if (!held || held.wrongTries >= TRIES) return { problem: RUN_OUT };
   if (held.userId && held.hash === hashCode(key, code)) return { held };

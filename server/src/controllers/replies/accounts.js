@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { out } from '#rules/schemas/common.js';
+
+export const user = z.object({ id: out.id, name: out.text, email: out.text, verified: out.flag });
+
+export const grant = z.object({ token: out.text, refreshToken: out.text.optional(), user });
+
+export const signIn = z.object({
+  id: out.id,
+  deviceName: out.text,
+  createdAt: out.instant,
+  lastUsedAt: out.instant,
+  current: out.flag,
+});

@@ -1,0 +1,28 @@
+import { eraseAccount, setName } from '../../repositories/accounts.js';
+import { readPersonalData } from '../../repositories/acrossClubs/personalData.js';
+import { deleteMailTo } from '../../repositories/outbox.js';
+import { leaveEveryClub } from '../leaving.js';
+import { demandPassword } from './passwords.js';
+import { endSignIns } from './signIns.js';
+
+export async function rename(call, { name }) {
+  await setName(call, call.user.id, name);
+  return { ...call.user, name };
+}
+
+export async function personalDataFile(call) {
+  const data = { madeAt: call.now, ...(await readPersonalData(call)) };
+  return { filename: 'hatstand-data.json', content: JSON.stringify(data, null, 2) };
+}
+
+export async function closeAccount(steps, { password }) {
+  await demandPassword(steps, password);
+  await steps.transaction(async (call) => {
+    const { id, email, verified } = call.user;
+    await leaveEveryClub(call);
+    await endSignIns(call, id);
+    // An address that was never verified may be someone else's, and so may its mail.
+    if (verified) await deleteMailTo(call, email);
+    await eraseAccount(call, id);
+  });
+}
