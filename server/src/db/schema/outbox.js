@@ -17,7 +17,7 @@ export const outbox = pgTable(
     fromClubId: uuid().references(() => clubs.id),
     userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     email: text(),
-    pushTokenId: uuid().references(() => pushTokens.id, { onDelete: 'cascade' }),
+    pushTokenId: uuid().references(() => pushTokens.id, { onDelete: 'set null' }),
     queuedAt: instant().notNull(),
     // Null once it has failed for good.
     dueAt: instant(),
