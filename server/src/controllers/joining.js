@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { codeEntry, whoJoins } from '#rules/schemas/clubs.js';
 import { out } from '#rules/schemas/common.js';
+import { withNetwork } from '../http/network.js';
 import { declineInvitation, describeInvitation } from '../services/invitations.js';
-import { acceptInvitation, joinByCode, previewClub } from '../services/joining.js';
+import { clubWithCode } from '../services/joinCodes.js';
+import { acceptInvitation, joinByCode } from '../services/joining.js';
 import { club, clubFromOutside } from './replies/clubs.js';
 import { child } from './replies/members.js';
 
@@ -12,8 +14,9 @@ export default [
     summary: 'See which club a join code is for',
     scope: 'account',
     body: codeEntry,
-    reply: clubFromOutside.extend({ joined: out.flag, hasInvitation: out.flag }),
-    handle: (call, { body }) => previewClub(call, body.joinCode),
+    reply: clubFromOutside,
+    steps: true,
+    handle: withNetwork(clubWithCode),
   },
   {
     route: 'POST /clubs/join',
@@ -21,7 +24,8 @@ export default [
     scope: 'account',
     body: codeEntry.extend(whoJoins.shape),
     reply: club,
-    handle: (call, { body }) => joinByCode(call, body),
+    steps: true,
+    handle: withNetwork(joinByCode),
   },
   {
     route: 'GET /clubs/:id/invitation',

@@ -1,5 +1,6 @@
-import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, ne, sql } from 'drizzle-orm';
 import { invitations } from '../db/schema/invitations.js';
+import { people } from '../db/schema/people.js';
 
 /** A condition: the invitation can be accepted at this moment. */
 export const isOpenAt = (now) => and(sql`${invitations.status} = 'open'`, gt(invitations.expiresAt, now));
@@ -8,7 +9,11 @@ const openHere = ({ clubId, now }, ...conditions) =>
   and(eq(invitations.clubId, clubId), isOpenAt(now), ...conditions);
 
 async function findOpen(call, condition) {
-  const [invitation] = await call.db.select().from(invitations).where(openHere(call, condition));
+  const [invitation] = await call.db
+    .select({ ...getTableColumns(invitations), senderName: people.name })
+    .from(invitations)
+    .leftJoin(people, eq(people.id, invitations.invitedBy))
+    .where(openHere(call, condition));
   return invitation;
 }
 
@@ -36,15 +41,17 @@ export async function saveInvitations({ db, clubId, user, now }, invitees, expir
       invited_by = excluded.invited_by,
       sent_at = excluded.sent_at,
       expires_at = excluded.expires_at
-    returning id`);
-  return rows.map(({ id }) => id);
+    returning id, email`);
+  return rows;
 }
 
-async function changeOpen(call, changes, ...conditions) {
-  await call.db
+/** Gives the `email` of each invitation that it changed. */
+function changeOpen(call, changes, ...conditions) {
+  return call.db
     .update(invitations)
     .set(changes)
-    .where(openHere(call, ...conditions));
+    .where(openHere(call, ...conditions))
+    .returning({ email: invitations.email });
 }
 
 export const changeInvitation = (call, id, changes) => changeOpen(call, changes, eq(invitations.id, id));

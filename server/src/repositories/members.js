@@ -40,7 +40,8 @@ export const findAnotherAdult = (call, userId, role) =>
     role && eq(clubMembers.role, role),
   );
 
-export const listCommittee = (call) => membersWhere(call, isActive, eq(clubMembers.role, 'committee'));
+export const listCommitteeIds = async (call) =>
+  (await membersWhere(call, isActive, eq(clubMembers.role, 'committee'))).map(({ personRef }) => personRef);
 
 /** Those of a family who are in the club, or ever were. */
 export const listFamilyRows = (call, userId) =>

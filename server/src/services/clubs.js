@@ -9,13 +9,10 @@ import { addAnnouncementsThread } from '../repositories/threads.js';
 import { inClub } from '../repositories/walls.js';
 import { writeToLog } from './clubLog.js';
 import { unusedJoinCode } from './joinCodes.js';
-import { tellClub, tellUsers } from './live.js';
+import { tellClub } from './live.js';
+import { refreshPickers } from './pickers.js';
 
 const CURRENCY_FIXED = 'The currency cannot change now that the club has set a price';
-
-/** Has these people's open apps fetch their list of clubs again. */
-export const refreshPickers = (call, userIds) =>
-  tellUsers(call, userIds, { type: 'changed', what: ['clubs'] });
 
 export async function listMyClubs(call, query) {
   const { items, next } = await pageOfMyClubs(call, query);

@@ -1,23 +1,47 @@
-import { addHours } from 'date-fns';
 import { LIMITS } from '#rules/limits.js';
+import { later } from '../moments.js';
 import { conflict, notFound } from '../refusals.js';
 import { currentClub, lockClub } from '../repositories/clubs.js';
 import { changeInvitation, findInvitationTo, saveInvitations } from '../repositories/invitations.js';
 import { findListed } from '../repositories/memberList.js';
-import { findActiveByEmail, findActivePerson, listFamilyRows } from '../repositories/members.js';
+import { findActiveByEmail, listFamilyRows } from '../repositories/members.js';
 import { inClub } from '../repositories/walls.js';
 import { logMemberChange } from './clubLog.js';
-import { refreshPickers } from './clubs.js';
+import { notify } from './notify.js';
+import { refreshInvitees, refreshPickers } from './pickers.js';
+import { rateLimit, spend } from './rateLimits.js';
 import { takeTurn } from './seats.js';
+
+const DAY = { days: 1 };
+
+// Enough for the largest import and a day's corrections to it.
+const sentBy = rateLimit('invitations from user', {
+  most: LIMITS.importRows + 1000,
+  per: DAY,
+  message: 'You have sent too many invitations today',
+});
+const sentOneByOneBy = rateLimit('single invitations from user', {
+  most: 300,
+  per: { hours: 1 },
+  message: 'You have sent too many invitations one at a time',
+});
+const sentToAddressBy = rateLimit('invitations to address from user', {
+  most: 10,
+  per: DAY,
+  message: 'You have sent this address too many invitations',
+});
 
 /**
  * Sends any number of invitations, each `{ email, role, name, children }`, in a few statements, and gives
- * their ids. The caller has taken their turn, and writes to the club log.
+ * the `id` and `email` of each. The caller has taken their turn, and writes to the club log.
  */
 export async function sendInvitations(call, invitees) {
-  const expiresAt = addHours(call.now, LIMITS.invitationDays * 24).toISOString();
-  const ids = await saveInvitations(call, invitees, expiresAt);
-  return ids;
+  await spend(call, [sentBy(call.user.id)], invitees.length);
+  const sent = await saveInvitations(call, invitees, later(call.now, { days: LIMITS.invitationDays }));
+  const letters = sent.map(({ id, email }) => ({ email, data: { invitationId: id } }));
+  await notify(call, { kind: 'invitation.sent', letters });
+  await refreshInvitees(call, sent);
+  return sent;
 }
 
 // Inviting someone who is in the club is how committee lets a removed child of theirs come back.
@@ -32,7 +56,8 @@ async function demandSomeoneToInvite(call, email) {
 export async function invite(call, invitee) {
   await takeTurn(call, 'member.manage');
   await demandSomeoneToInvite(call, invitee.email);
-  const [invitationId] = await sendInvitations(call, [invitee]);
+  await spend(call, [sentOneByOneBy(call.user.id), sentToAddressBy(call.user.id, invitee.email)]);
+  const [{ id: invitationId }] = await sendInvitations(call, [invitee]);
   await logMemberChange(call, { kind: 'invitation.sent', invitationId, details: { role: invitee.role } });
   return findListed(call, invitationId);
 }
@@ -57,8 +82,7 @@ export async function myInvitation(call) {
 export function describeInvitation(account, clubId) {
   return inClub(account, clubId, async (call) => {
     const invitation = await myInvitation(call);
-    const sender = invitation.invitedBy && (await findActivePerson(call, invitation.invitedBy));
-    return { ...invitation, club: await currentClub(call), senderName: sender?.name ?? null };
+    return { ...invitation, club: await currentClub(call) };
   });
 }
 

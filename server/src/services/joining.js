@@ -1,19 +1,23 @@
-import { conflict, invalid, Refusal } from '../refusals.js';
-import { findClubByCode } from '../repositories/acrossClubs/joining.js';
+import { conflict, invalid } from '../refusals.js';
 import { nameInvitee } from '../repositories/clubLog.js';
 import { lockClub } from '../repositories/clubs.js';
 import { deleteInvitation, findInvitationTo } from '../repositories/invitations.js';
-import { activateMembers, changeMembers, findActivePerson, listFamilyRows } from '../repositories/members.js';
+import {
+  activateMembers,
+  changeMembers,
+  findActivePerson,
+  listCommitteeIds,
+  listFamilyRows,
+} from '../repositories/members.js';
 import { acrossClubs, inClub } from '../repositories/walls.js';
 import { logMemberChange } from './clubLog.js';
-import { describeClub, refreshPickers } from './clubs.js';
+import { describeClub } from './clubs.js';
 import { listDependants, matchOrAddDependants } from './dependants.js';
 import { myInvitation } from './invitations.js';
+import { clubWithCode, wrongCode } from './joinCodes.js';
+import { notify } from './notify.js';
+import { refreshPickers } from './pickers.js';
 import { takeTurn } from './seats.js';
-
-const WRONG_CODE = 'No club has this code. Check it, or ask the club for its latest one';
-
-const wrongCode = () => new Refusal(404, 'not_found', WRONG_CODE, { fields: { joinCode: WRONG_CODE } });
 
 const wasRemoved = (who) =>
   conflict('removed', `The committee removed ${who} from this club. Ask them for an invitation`);
@@ -69,36 +73,25 @@ export function acceptInvitation(account, clubId, who) {
   });
 }
 
-async function clubOpenTo(account, joinCode) {
-  const club = await findClubByCode(account, joinCode);
-  if (!club?.joinByCode) throw wrongCode();
-  return club;
+async function joinWith(call, joinCode, who) {
+  const club = await lockClub(call);
+  if (!club.joinByCode || club.joinCode !== joinCode) throw wrongCode();
+
+  const invitation = await findInvitationTo(call, call.user.email);
+  if (invitation) return joinAsInvited(call, invitation, who);
+
+  const personRef = call.user.id;
+  const before = (await listFamilyRows(call, personRef)).find((row) => row.personRef === personRef);
+  if (before?.removed) throw wasRemoved('you');
+  if (before?.status !== 'active') {
+    await notify(call, { kind: 'member.joined', userIds: await listCommitteeIds(call), data: { personRef } });
+  }
+  return bringFamily(call, { role: 'member', kind: 'member.joined' }, who);
 }
 
-/** What someone who holds the code sees before they join. */
-export async function previewClub(account, joinCode) {
-  const club = await clubOpenTo(account, joinCode);
-  return inClub(account, club.id, async (call) => ({
-    ...club,
-    joined: Boolean(await findActivePerson(call, call.user.id)),
-    hasInvitation: Boolean(await findInvitationTo(call, call.user.email)),
-  }));
-}
-
-export async function joinByCode(account, { joinCode, ...who }) {
-  const { id } = await clubOpenTo(account, joinCode);
-  return inClub(account, id, async (call) => {
-    const club = await lockClub(call);
-    if (!club.joinByCode || club.joinCode !== joinCode) throw wrongCode();
-
-    const invitation = await findInvitationTo(call, call.user.email);
-    if (invitation) return joinAsInvited(call, invitation, who);
-
-    const family = await listFamilyRows(call, call.user.id);
-    const before = family.find(({ personRef }) => personRef === call.user.id);
-    if (before?.removed) throw wasRemoved('you');
-    return bringFamily(call, { role: 'member', kind: 'member.joined' }, who);
-  });
+export async function joinByCode(steps, { joinCode, network, ...who }) {
+  const { id } = await clubWithCode(steps, { joinCode, network });
+  return steps.transaction((account) => inClub(account, id, (call) => joinWith(call, joinCode, who)));
 }
 
 export async function putDependantIn(call, dependantId) {

@@ -9,16 +9,19 @@ import {
 } from '../repositories/members.js';
 import { inClub } from '../repositories/walls.js';
 import { logMemberChange } from './clubLog.js';
-import { refreshPickers } from './clubs.js';
+import { notify } from './notify.js';
+import { refreshInvitees, refreshPickers } from './pickers.js';
 import { announceRole, giveUpSeat, takeTurn } from './seats.js';
+import { withdrawFromSessions } from './withdrawals.js';
 
 async function letGo(call, personRefs) {
   await changeMembers(call, personRefs, { status: 'left' });
+  await withdrawFromSessions(call, personRefs);
 }
 
 async function closeClub(call) {
   await saveClub(call, { closedAt: call.now, joinByCode: false });
-  await withdrawAllInvitations(call);
+  await refreshInvitees(call, await withdrawAllInvitations(call));
 }
 
 /** An adult goes, and their dependants with them. */
@@ -60,6 +63,7 @@ export async function removeFromClub(call, club, member) {
   }
   await changeMembers(call, [personRef], { removed: true });
   await logMemberChange(call, { kind: 'member.removed', personRef });
+  await notify(call, { kind: 'member.removed', userIds: [guardianId ?? personRef], data: { personRef } });
 }
 
 /** For an account about to be deleted. It refuses if that would leave a club's adults with no committee. */

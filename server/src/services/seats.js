@@ -5,6 +5,7 @@ import { withdrawSeatsOfferedBy } from '../repositories/invitations.js';
 import { findActivePerson, findAnotherAdult } from '../repositories/members.js';
 import { demand } from './demand.js';
 import { tellUsers } from './live.js';
+import { refreshInvitees } from './pickers.js';
 
 /** Locks the club, and gives it. The caller may have lost their role while waiting, so it is read again. */
 export async function takeTurn(call, action) {
@@ -23,7 +24,7 @@ export async function giveUpSeat(call, club, userId) {
       `You are the only committee member of ${club.name}. Put someone else on the committee first`,
     );
   }
-  await withdrawSeatsOfferedBy(call, userId);
+  await refreshInvitees(call, await withdrawSeatsOfferedBy(call, userId));
 }
 
 /** Gives a person's open apps their new role, or null if they are out, and a line that says why. */

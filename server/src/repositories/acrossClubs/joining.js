@@ -1,7 +1,8 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import { clubs } from '../../db/schema/clubs.js';
 import { invitations } from '../../db/schema/invitations.js';
 import { clubMembers } from '../../db/schema/members.js';
+import { users } from '../../db/schema/people.js';
 
 export async function findClubByCode({ db }, joinCode) {
   const [club] = await db.select().from(clubs).where(eq(clubs.joinCode, joinCode));
@@ -24,4 +25,12 @@ export async function deleteInvitationsTo({ db }, email) {
 
 export async function deleteInvitationsExpiredBefore({ db }, moment) {
   await db.delete(invitations).where(lt(invitations.expiresAt, moment));
+}
+
+export async function listUserIdsAt({ db }, emails) {
+  const rows = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(sql`${users.email} = any(${sql.param(emails)}::text[])`);
+  return rows.map(({ id }) => id);
 }
