@@ -6,9 +6,9 @@ export const ROLE_NAMES = { member: 'Member', coach: 'Coach', committee: 'Commit
 /** Each role as it reads after "as" or "is now". */
 export const ROLE_PHRASES = { member: 'a member', coach: 'a coach', committee: 'a committee member' };
 
-const grant = (words, holds = () => true) => ({ words, holds });
+const grant = (words, holds) => ({ words, holds, hasCondition: true });
 
-const yes = grant('Yes');
+const yes = { words: 'Yes', holds: () => true, hasCondition: false };
 const whenAssigned = grant('Sessions they coach', (session, user) => session.coachId === user.id);
 const whenAuthor = grant('Their own', (message, user) => message.authorId === user.id);
 const exceptAnnouncements = grant('Except announcements', (thread) => thread.kind !== 'announcements');
@@ -62,8 +62,7 @@ export const PERMISSIONS = {
 export const roleAllows = (role, action) => PERMISSIONS[action][role] !== undefined;
 
 /** Whether any role's answer depends on the thing acted on. */
-export const dependsOnSubject = (action) =>
-  ROLES.some((role) => roleAllows(role, action) && PERMISSIONS[action][role] !== yes);
+export const dependsOnSubject = (action) => ROLES.some((role) => PERMISSIONS[action][role]?.hasCondition);
 
 /** Whether a caller, `{ role, user }`, may take the action on this subject. */
 export const may = ({ role, user }, action, subject) =>

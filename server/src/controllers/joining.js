@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { codeEntry, whoJoins } from '#rules/schemas/clubs.js';
 import { out } from '#rules/schemas/common.js';
-import { withNetwork } from '../http/network.js';
+import { networkOf, withNetwork } from '../http/network.js';
 import { declineInvitation, describeInvitation } from '../services/invitations.js';
 import { clubWithCode } from '../services/joinCodes.js';
 import { acceptInvitation, joinByCode } from '../services/joining.js';
@@ -10,13 +10,13 @@ import { child } from './replies/members.js';
 
 export default [
   {
-    route: 'POST /clubs/preview',
+    route: 'GET /clubs/preview',
     summary: 'See which club a join code is for',
     scope: 'account',
-    body: codeEntry,
+    query: codeEntry,
     reply: clubFromOutside,
     steps: true,
-    handle: withNetwork(clubWithCode),
+    handle: (call, { query }, { request }) => clubWithCode(call, query.joinCode, networkOf(request)),
   },
   {
     route: 'POST /clubs/join',

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '#rules/limits.js';
 import { newInvitation } from '#rules/schemas/clubs.js';
-import { pageOf, pageQuery, role, text } from '#rules/schemas/common.js';
-import { findListed } from '../repositories/memberList.js';
+import { out, pageOf, pageQuery, role, text } from '#rules/schemas/common.js';
+import { countMembers, findListed } from '../repositories/memberList.js';
 import { invite } from '../services/invitations.js';
 import { changeRole, listMembers, removeListed, withFamily } from '../services/members.js';
 import { member, memberWithFamily } from './replies/members.js';
@@ -28,6 +28,14 @@ export default [
     query: memberQuery,
     reply: pageOf(member),
     handle: (call, { query }) => listMembers(call, query),
+  },
+  {
+    route: 'GET /members/counts',
+    summary: "Count the club's people and open invitations",
+    scope: 'club',
+    action: 'member.details',
+    reply: z.record(z.enum(['adults', 'dependants', 'coaches', 'committee', 'invited']), out.count),
+    handle: countMembers,
   },
   {
     route: 'GET /members/:id',

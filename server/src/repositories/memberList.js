@@ -1,5 +1,5 @@
 // The member list: the people in the club and its open invitations, as one list in order of name.
-import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { folded } from '../db/schema/folding.js';
 import { invitations } from '../db/schema/invitations.js';
@@ -65,7 +65,7 @@ function matching(search, columns) {
   return and(...(search.match(/\S+/g) ?? []).map(holds));
 }
 
-/** Without `inFull`, the list has no invitations and a search does not look at addresses. */
+/** Without `inFull`, the list has no invitations, and tells nothing of addresses or of who is a child. */
 export async function pageOfMembers(call, { search = '', role, status, dependants, after, limit }, inFull) {
   const part = (rowsOf, table, email, condition) =>
     rowsOf(
@@ -81,7 +81,10 @@ export async function pageOfMembers(call, { search = '', role, status, dependant
       .limit(limit + 1);
 
   const onlyIf = (isWanted) => (isWanted ? undefined : sql`false`);
-  const active = and(onlyIf(status !== 'invited'), dependants ? isNotNull(people.guardianId) : undefined);
+  const active = and(
+    onlyIf(status !== 'invited'),
+    dependants && inFull ? isNotNull(people.guardianId) : undefined,
+  );
   const invited = onlyIf(inFull && status !== 'active' && !dependants);
   const rows = await part(activeRows, clubMembers, users.email, active)
     .unionAll(part(invitedRows, invitations, invitations.email, invited))
@@ -95,4 +98,21 @@ export async function findListed(call, id) {
     invitedRows(call, eq(invitations.id, id)),
   );
   return row;
+}
+
+const countOf = (condition) => sql`(count(*) filter (where ${condition}))::int`;
+
+export async function countMembers({ db, clubId, now }) {
+  const [counts] = await db
+    .select({
+      adults: countOf(isNull(people.guardianId)),
+      dependants: countOf(isNotNull(people.guardianId)),
+      coaches: countOf(eq(clubMembers.role, 'coach')),
+      committee: countOf(eq(clubMembers.role, 'committee')),
+      invited: db.$count(invitations, and(eq(invitations.clubId, clubId), isOpenAt(now))),
+    })
+    .from(clubMembers)
+    .innerJoin(people, eq(people.id, clubMembers.personRef))
+    .where(and(eq(clubMembers.clubId, clubId), eq(clubMembers.status, 'active')));
+  return counts;
 }

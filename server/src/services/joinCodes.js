@@ -29,7 +29,7 @@ const fromUser = wrongCodes('from user', 10, { minutes: 15 });
 const fromNetwork = wrongCodes('from network', 300, { hours: 1 });
 
 /** For a route with `steps`. A code that is turned off is refused just as an unknown one is. */
-export async function clubWithCode(steps, { joinCode, network }) {
+export async function clubWithCode(steps, joinCode, network) {
   const club = await limitGuesses(steps, [fromUser(steps.user.id), fromNetwork(network)], async () => {
     const holder = await steps.transaction((call) => findClubByCode(call, joinCode), { readOnly: true });
     return holder?.joinByCode && holder;

@@ -90,7 +90,7 @@ async function joinWith(call, joinCode, who) {
 }
 
 export async function joinByCode(steps, { joinCode, network, ...who }) {
-  const { id } = await clubWithCode(steps, { joinCode, network });
+  const { id } = await clubWithCode(steps, joinCode, network);
   return steps.transaction((account) => inClub(account, id, (call) => joinWith(call, joinCode, who)));
 }
 

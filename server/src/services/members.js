@@ -1,4 +1,4 @@
-import { may, ROLE_PHRASES } from '#rules/permissions.js';
+import { may, ROLE_PHRASES, roleAllows } from '#rules/permissions.js';
 import { conflict, notFound } from '../refusals.js';
 import { findListed, pageOfMembers } from '../repositories/memberList.js';
 import { changeMembers, listFamilyRows } from '../repositories/members.js';
@@ -6,6 +6,7 @@ import { logMemberChange } from './clubLog.js';
 import { offerRole, withdrawInvitation } from './invitations.js';
 import { removeFromClub } from './leaving.js';
 import { announceRole, giveUpSeat, takeTurn } from './seats.js';
+import { releaseFromCoaching } from './withdrawals.js';
 
 const nameOnly = ({ id, personRef, name, role, status }) => ({ id, personRef, name, role, status });
 
@@ -32,6 +33,7 @@ async function giveRole(call, club, { personRef, guardianId, role: before }, rol
   if (guardianId) throw conflict('always_a_member', 'A dependant is always a member');
   if (before === 'committee') await giveUpSeat(call, club, personRef);
   await changeMembers(call, [personRef], { role });
+  if (!roleAllows(role, 'register.take')) await releaseFromCoaching(call, [personRef]);
   await logMemberChange(call, { kind: 'role.changed', personRef, details: { before, role } });
   await announceRole(call, personRef, role, `You are now ${ROLE_PHRASES[role]} at ${club.name}`);
 }

@@ -32,9 +32,9 @@ export default [
   { route: 'GET /clubs', allowed: VERIFIED },
   { route: 'POST /clubs', allowed: VERIFIED, ask: () => ({ body: details }) },
   {
-    route: 'POST /clubs/preview',
+    route: 'GET /clubs/preview',
     allowed: VERIFIED,
-    ask: ({ club }) => ({ body: { joinCode: club.joinCode } }),
+    ask: ({ club }) => ({ path: `/clubs/preview?joinCode=${club.joinCode}` }),
   },
   { route: 'POST /clubs/join', allowed: VERIFIED, ask: itsCode },
   { route: 'GET /clubs/:id/invitation', allowed: VERIFIED, ask: invitedTo('invitation') },
@@ -48,6 +48,7 @@ export default [
   forCommittee('GET /log', 'log.view'),
 
   { route: 'GET /members', allowed: STAFF, can: 'member.list' },
+  forCommittee('GET /members/counts', 'member.details'),
   forCommittee('GET /members/:id', 'member.details', async ({ club, callers }) => ({
     path: await pathOf(club, callers.member),
   })),

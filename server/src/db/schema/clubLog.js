@@ -3,7 +3,7 @@ import { clubTable } from './clubs.js';
 import { id, instant } from './columns.js';
 import { mentionId } from './people.js';
 
-/** Who did what to whom. rules/clubLog.js lists the kinds. `details` never holds a name or an address. */
+/** Who did what to whom. The app's logWords.js has the kinds. `details` never holds a name or an address. */
 export const logEntries = clubTable(
   'log_entries',
   {

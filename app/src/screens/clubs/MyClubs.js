@@ -1,0 +1,58 @@
+import { ROLE_NAMES } from '#rules/permissions.js';
+import { useState } from 'react';
+import { ActionSheet } from '../../components/ActionSheet';
+import { Initials } from '../../components/Initials';
+import { List } from '../../components/List';
+import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { useClubs } from '../../context/ClubContext';
+import { useOpen } from '../../navigation/useOpen';
+import { WaysIn } from '../picker/WaysIn';
+import { ROLE_LOOKS } from './roleLooks';
+import { useAskToLeave } from './useAskToLeave';
+
+export function MyClubs() {
+  const { clubs, query } = useClubs();
+  const open = useOpen();
+  const askToLeave = useAskToLeave();
+  const [chosen, setChosen] = useState(null);
+  const opening = (screen) => () => open(screen, { clubId: chosen.id });
+
+  return (
+    <Screen scroll={false}>
+      <List
+        rows
+        query={query}
+        items={clubs}
+        renderItem={(club) => (
+          <Row
+            left={<Initials id={club.id} name={club.name} />}
+            title={club.name}
+            onPress={() => setChosen(club)}
+          >
+            <Pill tone={ROLE_LOOKS[club.role].tone} label={ROLE_NAMES[club.role]} />
+          </Row>
+        )}
+        empty={{ title: "You're not in any club yet", message: 'Join one with its code, or start your own.' }}
+        footer={<WaysIn />}
+      />
+      <ActionSheet
+        visible={chosen}
+        title={chosen?.name}
+        onClose={() => setChosen(null)}
+        actions={[
+          { icon: 'arrow-right', label: 'Open the club', onPress: opening('Club') },
+          { icon: 'help-circle-outline', label: 'What can I do here?', onPress: opening('Permissions') },
+          {
+            icon: 'exit-run',
+            label: 'Leave this club',
+            danger: true,
+            needsNetwork: true,
+            onPress: () => askToLeave(chosen),
+          },
+        ]}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { useConfirm } from '../../components/useConfirm';
+import { useLeaveClub } from '../../services/clubs';
+
+/** Gives a function that asks before it leaves a club, which is a row of the picker. */
+export function useAskToLeave() {
+  const confirm = useConfirm();
+  const leave = useLeaveClub();
+
+  return async ({ id, name, dependants }) => {
+    const lines = [
+      dependants.length > 0 && `You take ${dependants.map((child) => child.name).join(' and ')} with you.`,
+      "Your bookings for its future sessions are cancelled. If you are the club's only adult, it closes.",
+    ];
+    const message = lines.filter(Boolean).join(' ');
+    if (await confirm({ title: `Leave ${name}?`, message, confirmLabel: 'Leave club', danger: true })) {
+      await leave.mutateAsync(id);
+    }
+  };
+}

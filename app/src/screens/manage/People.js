@@ -1,0 +1,127 @@
+import { LIMITS } from '#rules/limits.js';
+import { ROLE_NAMES } from '#rules/permissions.js';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useLayoutEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { Chips } from '../../components/Chips';
+import { IconButton } from '../../components/IconButton';
+import { Initials } from '../../components/Initials';
+import { List } from '../../components/List';
+import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { matchesSearch, SearchField } from '../../components/SearchField';
+import { useClub } from '../../context/ClubContext';
+import { useMemberCounts, useMembers } from '../../services/members';
+import { useOnline } from '../../utils/online';
+import { ROLE_LOOKS } from '../clubs/roleLooks';
+import { ageOf } from '../family/ages';
+
+const TYPING_PAUSE_MS = 250;
+
+const FILTERS = {
+  everyone: { label: 'Everyone', params: {} },
+  committee: { label: 'Committee', params: { role: 'committee', status: 'active' } },
+  coaches: { label: 'Coaches', params: { role: 'coach', status: 'active' }, none: 'No coaches yet' },
+  dependants: { label: 'Children', params: { dependants: true }, none: 'No children yet', inFull: true },
+  invited: { label: 'Invited', params: { status: 'invited' }, none: 'No open invitations', inFull: true },
+};
+
+const NO_MATCH = {
+  icon: 'magnify',
+  title: 'Nobody matches',
+  message: 'Try fewer letters, or another filter.',
+};
+
+function lineUnder(member) {
+  if (member.guardianName) return [ageOf(member), `with ${member.guardianName}`].filter(Boolean).join(' · ');
+  return member.email === member.name ? `As ${ROLE_NAMES[member.role].toLowerCase()}` : member.email;
+}
+
+function Standing({ member: { role, status, guardianOnly } }) {
+  if (status === 'invited') return <Pill tone="waiting" label="Invited" />;
+  if (role !== 'member') return <Pill tone={ROLE_LOOKS[role].tone} label={ROLE_NAMES[role]} />;
+  return guardianOnly ? <Pill tone="quiet" label="Guardian" /> : null;
+}
+
+function PersonRow({ member, onPress }) {
+  const face = member.personRef
+    ? { left: <Initials round id={member.personRef} name={member.name} /> }
+    : { icon: 'email-outline', tone: 'waiting' };
+  return (
+    <Row
+      {...face}
+      lines={2}
+      title={member.name}
+      subtitle={lineUnder(member)}
+      right={<Standing member={member} />}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The server searches the whole club. Offline, the search runs on the part of the list that is saved. */
+function useFound(params, typed) {
+  const online = useOnline();
+  const [search] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
+  const query = useMembers(
+    online && search ? { ...params, search } : params,
+    online && { placeholderData: keepPreviousData },
+  );
+  return { query, items: query.data?.filter(({ name }) => online || matchesSearch(name, search)) };
+}
+
+export function People({ navigation }) {
+  const { can } = useClub();
+  const inFull = can.includes('member.details');
+  const [typed, setTyped] = useState('');
+  const [filter, setFilter] = useState('everyone');
+  const found = useFound(FILTERS[filter].params, typed);
+  const counts = useMemberCounts({ enabled: inFull }).data;
+
+  useLayoutEffect(() => {
+    const explain = () => navigation.navigate('Permissions', undefined, { pop: true });
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton onNavy icon="help-circle-outline" label="What can I do here?" onPress={explain} />
+      ),
+    });
+  }, [navigation]);
+
+  const options = Object.entries(FILTERS)
+    .filter(([, each]) => inFull || !each.inFull)
+    .map(([value, { label }]) => ({ value, label, count: counts?.[value] }));
+  const invite = can.includes('member.manage') && {
+    label: 'Invite someone',
+    icon: 'account-plus',
+    onPress: () => navigation.navigate('Invite'),
+  };
+  const nobody = {
+    icon: 'account-group',
+    title: FILTERS[filter].none,
+    message: 'People join by invitation, or with the join code.',
+    action: invite,
+  };
+  const top = (
+    <>
+      <SearchField label="Search people" maxLength={LIMITS.name} value={typed} onChange={setTyped} />
+      <Chips label="Show" options={options} value={filter} onChange={setFilter} />
+    </>
+  );
+
+  return (
+    <Screen scroll={false} top={top} fab={invite}>
+      <List
+        rows
+        {...found}
+        empty={typed || !nobody.title ? NO_MATCH : nobody}
+        renderItem={(member) => (
+          <PersonRow
+            member={member}
+            onPress={inFull && (() => navigation.navigate('Person', { memberId: member.id }))}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
