@@ -14,6 +14,10 @@ import { refreshPickers } from './pickers.js';
 
 const CURRENCY_FIXED = 'The currency cannot change now that the club has set a price';
 
+// The fee follows the currency, or a club could start in one that has no fee and then change it.
+const feeFor = ({ settings: { platformFeeFlat: fees } }, currency) =>
+  currency && { platformFeeFlat: fees[currency] ?? fees.any };
+
 export async function listMyClubs(call, query) {
   const { items, next } = await pageOfMyClubs(call, query);
   const withCan = (club) => ({ ...club, can: club.status === 'active' ? clubActions(club.role) : [] });
@@ -41,8 +45,11 @@ export function startClub(account, details) {
     throw new Refusal(403, 'forbidden', 'Ask whoever runs this Hatstand to let you start a club');
   }
   return inClub(account, randomUUID(), async (call) => {
-    const platformFeeFlat = settings.platformFeeFlat[details.currency] ?? settings.platformFeeFlat.any;
-    await insertClub(call, { ...details, platformFeeFlat, joinCode: await unusedJoinCode(call) });
+    await insertClub(call, {
+      ...details,
+      ...feeFor(call, details.currency),
+      joinCode: await unusedJoinCode(call),
+    });
     await activateMembers(call, [{ personRef: user.id, role: 'committee' }]);
     await addAnnouncementsThread(call);
     await writeToLog(call, { kind: 'club.started' });
@@ -68,7 +75,7 @@ export async function changeClub(call, wanted) {
     throw conflict('currency_fixed', CURRENCY_FIXED, { currency: CURRENCY_FIXED });
   }
   if (Object.keys(changes).length > 0) {
-    await saveClub(call, changes);
+    await saveClub(call, { ...changes, ...feeFor(call, changes.currency) });
     await writeToLog(call, ...entriesFor(changes));
     await tellClub(call, ['club', 'clubs']);
   }

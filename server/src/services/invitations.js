@@ -63,13 +63,13 @@ export async function invite(call, invitee) {
 }
 
 export async function withdrawInvitation(call, { id }) {
-  await changeInvitation(call, id, { status: 'withdrawn' });
+  await refreshInvitees(call, await changeInvitation(call, id, { status: 'withdrawn' }));
   await logMemberChange(call, { kind: 'invitation.withdrawn', invitationId: id });
 }
 
 /** Whoever changes the role becomes the sender, so the invitation now ends with their seat. */
 export async function offerRole(call, { id }, role) {
-  await changeInvitation(call, id, { role, invitedBy: call.user.id });
+  await refreshInvitees(call, await changeInvitation(call, id, { role, invitedBy: call.user.id }));
   await logMemberChange(call, { kind: 'invitation.changed', invitationId: id, details: { role } });
 }
 

@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { enrol, memberRow, newAddress, signUp, startClub } from '../support/people.js';
+import { startServer } from '../support/server.js';
+import { startServerProcess } from '../support/serverProcess.js';
+
+const ROUNDS = 15;
+
+const server = await startServer();
+const second = await startServerProcess(server.env);
+after(async () => {
+  await second.stop();
+  await server.stop();
+});
+const [founder, person] = [await signUp(server), await signUp(server)];
+
+/** Runs `race` in one new club after another. Its two committee members call different server processes. */
+async function inEachRound(race) {
+  for (let round = 0; round < ROUNDS; round += 1) {
+    const club = await startClub(founder);
+    const seated = async (who) => ({ ...who, path: `/members/${(await memberRow(club, who)).id}` });
+    const treasurer = (await enrol(club, 'committee', { person })).via(second);
+    await race(await seated(club.founder), await seated(treasurer), club);
+  }
+}
+
+const statusesOf = async (...calls) => (await Promise.all(calls)).map(({ status }) => status).sort();
+
+test('R4: when the only two committee members demote each other at once, one succeeds', () =>
+  inEachRound(async (one, other) => {
+    const demote = (who, whom) => who.send('PATCH', whom.path, { role: 'member' });
+    assert.deepEqual(await statusesOf(demote(one, other), demote(other, one)), [200, 403]);
+  }));
+
+test('when they remove each other at once, one succeeds', () =>
+  inEachRound(async (one, other) => {
+    assert.deepEqual(
+      await statusesOf(one.send('DELETE', other.path), other.send('DELETE', one.path)),
+      [204, 403],
+    );
+  }));
+
+test('when both step down at once, one has to stay', () =>
+  inEachRound(async (one, other) => {
+    const stepDown = (who) => who.send('PATCH', who.path, { role: 'member' });
+    assert.deepEqual(await statusesOf(stepDown(one), stepDown(other)), [200, 409]);
+  }));
+
+test('a committee invitation sent at the moment of a demotion does not outlive it', () =>
+  inEachRound(async (one, other) => {
+    await Promise.all([
+      other.send('POST', '/invitations', { email: newAddress(), role: 'committee' }),
+      one.patch(other.path, { role: 'member' }),
+    ]);
+    assert.deepEqual(await one.list('/members?status=invited'), []);
+  }));
+
+test('someone who joins as the only adult leaves is never left in a club with no committee', () =>
+  inEachRound(async (one, other, { joinCode }) => {
+    await other.post('/club/leave');
+    const joiner = (await signUp(server)).via(second);
+    const statuses = await statusesOf(
+      joiner.send('POST', '/clubs/join', { joinCode }),
+      one.send('POST', '/club/leave'),
+    );
+    assert.match(statuses.join(), /^(200,409|204,404)$/);
+  }));
