@@ -149,7 +149,7 @@ CREATE TABLE "invitations" (
 	"email" text NOT NULL,
 	"role" text NOT NULL,
 	"name" text,
-	"sort_name" text GENERATED ALWAYS AS (left(lower(translate(regexp_replace(normalize(coalesce(name, email), NFD), '[\u0300-\u036f]', '', 'g'), 'ØøŁłĐđı’', 'oollddi''')), 120)) STORED NOT NULL,
+	"sort_name" text GENERATED ALWAYS AS (left(lower(translate(regexp_replace(normalize(coalesce(name, email), NFD), '[\u0300-\u036f]', '', 'g'), 'ØøŁłĐđı’''', 'oollddi')), 120)) STORED NOT NULL,
 	"children" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"status" text NOT NULL,
 	"invited_by" uuid,
@@ -194,7 +194,7 @@ ALTER TABLE "outbox" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "people" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
-	"sort_name" text GENERATED ALWAYS AS (left(lower(translate(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'), 'ØøŁłĐđı’', 'oollddi''')), 120)) STORED NOT NULL,
+	"sort_name" text GENERATED ALWAYS AS (left(lower(translate(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'), 'ØøŁłĐđı’''', 'oollddi')), 120)) STORED NOT NULL,
 	"guardian_id" uuid,
 	"date_of_birth" date,
 	CONSTRAINT "people_sort_name" UNIQUE("id","sort_name")

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { text } from 'drizzle-orm/pg-core';
 
-// Unicode does not split these into a plain letter and an accent. Phones type the curly apostrophe.
-const UNSPLIT = sql.raw(`'ØøŁłĐđı’', 'oollddi'''`);
+// Unicode does not split these into a plain letter and an accent. Apostrophes have no pair, and are dropped.
+const UNSPLIT = sql.raw(`'ØøŁłĐđı’''', 'oollddi'`);
 const ACCENTS = sql.raw(String.raw`'[\u0300-\u036f]'`);
 
 /** Text without case or accents. It uses no extension, so it is the same on both engines. */
