@@ -1,8 +1,6 @@
 import { LIMITS } from '#rules/limits.js';
 import { ROLE_NAMES } from '#rules/permissions.js';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useLayoutEffect, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 import { Chips } from '../../components/Chips';
 import { IconButton } from '../../components/IconButton';
 import { Initials } from '../../components/Initials';
@@ -10,14 +8,12 @@ import { List } from '../../components/List';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { matchesSearch, SearchField } from '../../components/SearchField';
+import { SearchField } from '../../components/SearchField';
 import { useClub } from '../../context/ClubContext';
-import { useMemberCounts, useMembers } from '../../services/members';
-import { useOnline } from '../../utils/online';
+import { useMemberCounts } from '../../services/members';
 import { ROLE_LOOKS } from '../clubs/roleLooks';
 import { ageOf } from '../family/ages';
-
-const TYPING_PAUSE_MS = 250;
+import { useMemberSearch } from './useMemberSearch';
 
 const FILTERS = {
   everyone: { label: 'Everyone', params: {} },
@@ -60,23 +56,12 @@ function PersonRow({ member, onPress }) {
   );
 }
 
-/** The server searches the whole club. Offline, the search runs on the part of the list that is saved. */
-function useFound(params, typed) {
-  const online = useOnline();
-  const [search] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
-  const query = useMembers(
-    online && search ? { ...params, search } : params,
-    online && { placeholderData: keepPreviousData },
-  );
-  return { query, items: query.data?.filter(({ name }) => online || matchesSearch(name, search)) };
-}
-
 export function People({ navigation }) {
   const { can } = useClub();
   const inFull = can.includes('member.details');
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState('everyone');
-  const found = useFound(FILTERS[filter].params, typed);
+  const found = useMemberSearch(FILTERS[filter].params, typed);
   const counts = useMemberCounts({ enabled: inFull }).data;
 
   useLayoutEffect(() => {

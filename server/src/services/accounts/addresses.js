@@ -3,7 +3,7 @@ import { conflict, invalid } from '../../refusals.js';
 import { eraseAccount, lockAccount, setVerifiedAddress } from '../../repositories/accounts.js';
 import { deleteCodesOf } from '../../repositories/codes.js';
 import { deleteMailTo } from '../../repositories/outbox.js';
-import { refreshPickers } from '../clubs.js';
+import { refreshPickers } from '../pickers.js';
 import { notify } from '../notify.js';
 import { spend } from '../rateLimits.js';
 import { allowMailTo, mailCode, redeemCode } from './codes.js';
