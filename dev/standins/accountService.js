@@ -28,6 +28,8 @@ const clubs = [
   unpaid: 0,
   next: null,
   dependants: [],
+  hasInvitation: false,
+  guardianOnly: false,
 }));
 
 const REFUSALS = {

@@ -16,7 +16,7 @@ async function someoneInLongNamedClubs({ server }) {
 
 export default [
   { name: 'after signing in', route: 'Start', who: 'sam', at: '/', shows: 'Little Marden Village Hall' },
-  { name: 'a parent', route: 'ClubPicker', who: 'priya', at: '/account/clubs', shows: 'with Rohan' },
+  { name: 'a parent', route: 'ClubPicker', who: 'priya', at: '/account/clubs', shows: 'Rohan Nair' },
   {
     name: 'no club yet',
     route: 'Start',

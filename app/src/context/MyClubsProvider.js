@@ -1,3 +1,4 @@
+import { LIMITS } from '#rules/limits.js';
 import { useMemo } from 'react';
 import { useAccountQuery } from '../services/queries';
 import { useConnection } from './AccountContext';
@@ -8,7 +9,7 @@ async function readEveryPage(request) {
   const items = [];
   let after;
   do {
-    const page = await request({ path: '/clubs', params: { after } });
+    const page = await request({ path: '/clubs', params: { after, limit: LIMITS.page } });
     items.push(...page.items);
     after = page.next;
   } while (after);
@@ -20,8 +21,11 @@ export function MyClubsProvider({ children }) {
   const query = useAccountQuery('/clubs', { queryFn: () => readEveryPage(request) });
 
   const lists = useMemo(() => {
-    const withStatus = (status) => query.data?.items.filter((club) => club.status === status) ?? [];
-    return { clubs: withStatus('active'), invitations: withStatus('invited') };
+    const rows = query.data?.items ?? [];
+    return {
+      clubs: rows.filter((club) => club.status === 'active'),
+      invitations: rows.filter((club) => club.hasInvitation),
+    };
   }, [query.data]);
 
   return <MyClubsContext value={{ ...lists, query }}>{children}</MyClubsContext>;

@@ -1,15 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useConfirm } from '../components/useConfirm';
+import { DISCARD_QUESTION, useConfirm } from '../components/useConfirm';
 import { askBeforeClosing } from '../utils/browserTabs';
-
-const DISCARD = {
-  title: 'Discard your changes?',
-  message: "What you've entered here hasn't been saved.",
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  danger: true,
-};
 
 /**
  * While `dirty`, asks before the screen is left: by Back, a club switch, a link, or closing the browser tab.
@@ -20,7 +12,7 @@ export function useLeaveGuard(dirty, wording) {
   const confirm = useConfirm();
 
   usePreventRemove(Boolean(dirty), async ({ data }) => {
-    if (await confirm({ ...DISCARD, ...wording })) navigation.dispatch(data.action);
+    if (await confirm({ ...DISCARD_QUESTION, ...wording })) navigation.dispatch(data.action);
   });
 
   useEffect(() => (dirty ? askBeforeClosing() : undefined), [dirty]);

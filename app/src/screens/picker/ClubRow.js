@@ -10,9 +10,9 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { space } from '../../theme';
 
-function whoIsIn({ role, dependants }) {
+function whoIsIn({ role, dependants, guardianOnly }) {
   const children = dependants.map((child) => child.name).join(', ');
-  return children ? `${ROLE_NAMES[role]} · with ${children}` : ROLE_NAMES[role];
+  return children ? `${ROLE_NAMES[role]} · ${guardianOnly ? 'for' : 'with'} ${children}` : ROLE_NAMES[role];
 }
 
 function Next({ next: { title, startsAt, duty }, timeZone }) {
