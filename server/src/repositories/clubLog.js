@@ -6,7 +6,7 @@ import { people } from '../db/schema/people.js';
 import { pagedBy } from './paging.js';
 
 const actors = alias(people, 'actors');
-const newestFirst = pagedBy({ position: logEntries.position }, { descending: true });
+const newestFirst = pagedBy({ position: [logEntries.position, 'bigint'] }, { descending: true });
 
 export async function insertLogEntries({ db, clubId, user, now }, entries) {
   await db
