@@ -1,9 +1,7 @@
 // `now` is ISO text in UTC, like every other time here, so times compare as text.
 
+/** How long a place is held for someone to pay. */
 export const HOLD_MINUTES = 15;
-
-/** When a place that is held from `now` is given up, unless it has been paid for. */
-export const holdEndFrom = (now) => new Date(Date.parse(now) + HOLD_MINUTES * 60_000).toISOString();
 
 export const hasStarted = ({ startsAt }, now) => startsAt <= now;
 

@@ -34,7 +34,9 @@ const session = listedSession.extend({
   waiting: out.count,
   repeatId: out.id.nullable(),
   laterRepeats: out.count,
-  family: z.array(z.object({ personRef: out.id, name: out.text, booking: booking.nullable() })),
+  family: z.array(
+    z.object({ personRef: out.id, name: out.text, guardianOnly: out.flag, booking: booking.nullable() }),
+  ),
 });
 
 const filters = pageQuery.extend({

@@ -6,7 +6,13 @@ import { headOfFamily, inFamily } from './family.js';
 
 const selectActive = (db, condition) =>
   db
-    .select({ personRef: people.id, name: people.name, role: clubMembers.role, userId: headOfFamily })
+    .select({
+      personRef: people.id,
+      name: people.name,
+      role: clubMembers.role,
+      guardianOnly: clubMembers.guardianOnly,
+      userId: headOfFamily,
+    })
     .from(clubMembers)
     .innerJoin(people, eq(people.id, clubMembers.personRef))
     .where(

@@ -1,6 +1,7 @@
 // Every change of a booking's state happens here. Each function takes stored bookings, or sessions,
 // whose sessions the caller has locked.
-import { holdEndFrom, isOpen } from '#rules/places.js';
+import { HOLD_MINUTES, isOpen } from '#rules/places.js';
+import { later } from '../moments.js';
 import { dueAPlace, lapsedHolds, setBookingState } from '../repositories/bookings.js';
 import { tellClub } from './live.js';
 import { notify } from './notify.js';
@@ -34,7 +35,10 @@ export const confirmBookings = (call, bookings, paidWith) =>
   changeState(call, bookings, { status: 'confirmed', paidWith });
 
 const holdPlaces = (call, bookings) =>
-  changeState(call, bookings, { status: 'pending_payment', heldUntil: holdEndFrom(call.now) });
+  changeState(call, bookings, {
+    status: 'pending_payment',
+    heldUntil: later(call.now, { minutes: HOLD_MINUTES }),
+  });
 
 /** Follow it with `settlePlaces`, which hands on the places. */
 export async function cancelBookings(call, bookings, cancelReason) {
@@ -49,23 +53,22 @@ async function givePlaces(call, bookings) {
   return [...(await confirmBookings(call, free, 'free')), ...(await holdPlaces(call, owing))];
 }
 
-async function expireHolds(call, sessions) {
+export async function expireHolds(call, sessions) {
   await cancelBookings(call, await lapsedHolds(call, idsOf(sessions)), 'hold_lapsed');
 }
 
-async function promoteWaiting(call, sessions, newIds) {
+/** Gives every free place to the front of the waitlist. Bookings in `justMade` get no notice of it. */
+export async function promoteWaiting(call, sessions, justMade = []) {
   const open = sessions.filter((session) => isOpen(session, call.now));
   const placed = await givePlaces(call, await dueAPlace(call, idsOf(open)));
+  const newIds = new Set(idsOf(justMade));
   const promotedTo = (wanted) => placed.filter(({ id, status }) => status === wanted && !newIds.has(id));
   await notifyFamilies(call, 'booking.promoted', promotedTo('confirmed'));
   await notifyFamilies(call, 'booking.offered', promotedTo('pending_payment'));
 }
 
-/**
- * Cancels lapsed holds, then gives every free place to the front of the waitlist. A new booking starts
- * at the back of it, so it can pass nobody. Those in `justMade` get no notice of their place.
- */
-export async function settlePlaces(call, sessions, justMade = []) {
+/** For whenever a place may have come free. */
+export async function settlePlaces(call, sessions) {
   await expireHolds(call, sessions);
-  await promoteWaiting(call, sessions, new Set(idsOf(justMade)));
+  await promoteWaiting(call, sessions);
 }

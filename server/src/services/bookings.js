@@ -5,7 +5,15 @@ import { holdActivePeople } from '../repositories/bookablePeople.js';
 import { findBooking, findBookings } from '../repositories/bookingLists.js';
 import { findStoredBooking, joinQueues } from '../repositories/bookings.js';
 import { laterRepeatIds, lockSession, lockSessions } from '../repositories/sessions.js';
-import { cancelBookings, idsOf, notifyFamilies, settlePlaces, tellOfSessions } from './bookingStates.js';
+import {
+  cancelBookings,
+  expireHolds,
+  idsOf,
+  notifyFamilies,
+  promoteWaiting,
+  settlePlaces,
+  tellOfSessions,
+} from './bookingStates.js';
 import { demand } from './demand.js';
 
 const isOwnFamily = (call, { userId }) => userId === call.user.id;
@@ -50,9 +58,11 @@ export async function bookPlaces(call, session, { personRefs, restOfRepeat }) {
     throw conflict('not_free', 'Some of these weeks have a price, so book them one at a time');
   }
 
+  await expireHolds(call, open);
+  // A new booking starts at the back of the waitlist, so that it can pass nobody.
   const made = await joinQueues(call, idsOf(open), personRefs);
   refuseDuplicates(people, made);
-  await settlePlaces(call, open, made);
+  await promoteWaiting(call, open, made);
   await tellOfSessions(call);
 
   const bookings = await findBookings(call, idsOf(made));

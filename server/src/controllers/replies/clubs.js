@@ -31,8 +31,5 @@ export const pickerRow = myClub.extend({
   dependants: z.array(z.object({ id: out.id, name: out.text })),
   unread: out.count.default(0),
   unpaid: out.count.default(0),
-  next: z
-    .object({ sessionId: out.id, title: out.text, startsAt: out.instant, duty: out.flag })
-    .nullable()
-    .default(null),
+  next: z.object({ sessionId: out.id, title: out.text, startsAt: out.instant, duty: out.flag }).nullable(),
 });

@@ -6,6 +6,7 @@ import { clubMembers } from '../../db/schema/members.js';
 import { people } from '../../db/schema/people.js';
 import { isOpenAt } from '../invitations.js';
 import { pagedBy } from '../paging.js';
+import { nextSessionOf } from './nextSession.js';
 
 /** Someone who is only invited learns nothing from inside the club. */
 const onceJoined = (figure, otherwise) =>
@@ -39,6 +40,7 @@ export async function pageOfMyClubs({ db, user, now }, { after, limit }) {
       hasInvitation: sql`${invitations.id} is not null`,
       guardianOnly: sql`${clubMembers.guardianOnly} is true`,
       dependants: dependantsOf(user.id),
+      next: onceJoined(nextSessionOf(user.id, clubs.id, now), sql`null`),
     })
     .from(clubs)
     .leftJoin(clubMembers, and(eq(clubMembers.clubId, clubs.id), isMine))
