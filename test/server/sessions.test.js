@@ -272,6 +272,7 @@ describe('cancelling', () => {
       (await member.list('/sessions')).map(({ status }) => status),
       ['scheduled', 'cancelled', 'cancelled', 'scheduled', 'cancelled'],
     );
+    assert.equal((await member.list('/sessions?goingAhead=1')).length, 2);
     assert.equal((await member.list('/bookings?upcoming=1')).length, 2);
     assert.equal((await subjectsFor(member, /cancelled/)).length, 1);
   });

@@ -43,6 +43,7 @@ const filters = pageQuery.extend({
   category: text(LIMITS.name).optional(),
   mine: z.stringbool().optional(),
   coaching: z.stringbool().optional(),
+  goingAhead: z.stringbool().optional(),
   past: z.stringbool().optional(),
 });
 

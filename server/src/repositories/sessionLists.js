@@ -39,7 +39,7 @@ const bookedByFamily = (past) => sql`${sessions.id} = any(array(
   where ${inFamily(bookings.personRef, USER)} and ${bookings.clubId} = ${CLUB} and ${isLive(NOW)}
     and ${bookings.startsAt} ${past ? sql`< ${NOW}` : sql`>= ${earliestStart(CLUB, NOW)}`}))`;
 
-function listQuery(db, { past, category, mine, coaching, after }) {
+function listQuery(db, { past, category, mine, coaching, goingAhead, after }) {
   const paging = past ? latestFirst : soonestFirst;
   const places = placesOf(db);
   const conditions = [
@@ -48,6 +48,7 @@ function listQuery(db, { past, category, mine, coaching, after }) {
     category && eq(sessions.category, sql.placeholder('category')),
     mine && bookedByFamily(past),
     coaching && eq(sessions.coachId, USER),
+    goingAhead && sql`${sessions.status} <> 'cancelled'`,
     after && paging.beyond([sql.placeholder('startsAt'), sql.placeholder('id')]),
   ];
   return db
