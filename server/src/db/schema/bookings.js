@@ -36,12 +36,11 @@ export const bookings = clubTable(
     index('bookings_held')
       .on(t.heldUntil)
       .where(sql`${t.heldUntil} is not null`),
-    inSameClub('bookings_session', t.sessionId, sessions.id),
     inSameClub('bookings_person', t.personRef, clubMembers.personRef).onDelete('cascade'),
     foreignKey({
-      name: 'bookings_start',
-      columns: [t.sessionId, t.startsAt],
-      foreignColumns: [sessions.id, sessions.startsAt],
+      name: 'bookings_session',
+      columns: [t.sessionId, t.clubId, t.startsAt],
+      foreignColumns: [sessions.id, sessions.clubId, sessions.startsAt],
     }).onUpdate('cascade'),
   ],
 );

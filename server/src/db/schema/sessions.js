@@ -30,7 +30,7 @@ export const sessions = clubTable(
     index('sessions_by_coach').on(t.coachId, t.clubId, t.startsAt, t.id),
     index('sessions_by_length').on(t.clubId, sql`(${t.endsAt} - ${t.startsAt})`),
     index('sessions_by_repeat').on(t.repeatId, t.startsAt),
-    unique('sessions_start').on(t.id, t.startsAt),
+    unique('sessions_start').on(t.id, t.clubId, t.startsAt),
     inSameClub('sessions_coach', t.coachId, clubMembers.personRef),
   ],
 );
