@@ -1,5 +1,6 @@
-import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as NavigationDefaults } from '@react-navigation/native';
+// Paper's Babel plugin does not know the name MD3LightTheme, and would bundle all of Paper for it.
+import { DefaultTheme as PaperDefaults } from 'react-native-paper';
 
 export const colours = {
   navy: '#1E3A5F',
@@ -97,9 +98,9 @@ export const shadows = {
 };
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperDefaults,
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaults.colors,
     primary: colours.navy,
     onPrimary: colours.onNavy,
     primaryContainer: colours.tint,
@@ -133,7 +134,7 @@ export const paperTheme = {
 };
 
 export const navigationTheme = {
-  ...DefaultTheme,
+  ...NavigationDefaults,
   colors: {
     primary: colours.navy,
     background: colours.page,
