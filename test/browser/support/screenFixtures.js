@@ -1,22 +1,6 @@
 import { fillSamples, SAMPLE_ENV } from '../../../dev/fillSamples.js';
-import { CONTROL_ROLES } from '../../support/controls.js';
 import { test as base, expect } from '../fixtures.js';
-
-/** The `press` and `type` of an entry's steps. While a sheet is open, they reach only what is in it. */
-function handsOn(page) {
-  const inReach = page.locator('body').or(page.getByRole('dialog')).last();
-  const controls = CONTROL_ROLES.map((role) => inReach.getByRole(role)).reduce((all, more) => all.or(more));
-  return {
-    press: (name) =>
-      controls
-        .filter({ has: page.getByText(name, { exact: true }) })
-        .or(controls.and(page.getByLabel(name, { exact: true })))
-        .first()
-        .click(),
-    type: (label, text) =>
-      inReach.getByLabel(label, { exact: true }).and(page.locator(':read-write:visible')).last().fill(text),
-  };
-}
+import { handsOn } from './hands.js';
 
 /** Waits until the page has stopped moving: two looks at it, some frames apart, find everything in place. */
 export async function settled(page) {

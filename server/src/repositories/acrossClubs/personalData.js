@@ -43,6 +43,7 @@ export const LEFT_OUT = {
   access_tokens: 'A secret',
   idempotency_keys: 'Sealed copies of replies, kept for a day',
   outbox: 'Notices on their way to the person',
+  reminders: 'Marks that stop a reminder from being sent twice',
 };
 
 const person = alias(people, 'person');

@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { codesFromNetwork, passwordsFromNetwork } from '../../../server/src/services/accounts/limits.js';
+import { limitGuesses, rateLimit, spend } from '../../../server/src/services/rateLimits.js';
+import { clientFor } from '../../support/client.js';
+import { newAddress, signInAgain, signUp } from '../../support/people.js';
+import { atOnce, NEW_PASSWORD, newcomer, reset, resetCodeFor, tally, tokenWorks } from './steps.js';
+
+export default function limits(server) {
+  const from = (network, path, body) =>
+    clientFor(server).send('POST', path, body, { 'X-Forwarded-For': network });
+  const signIn = (network, { email, password }) => from(network, '/auth/login', { email, password });
+  const guess = (network, { email }) => signIn(network, { email, password: 'a guess' });
+  const useAllButOne = (allowance) =>
+    server.transaction((call) => spend(call, [allowance], allowance.most - 1));
+
+  test('of thirty passwords guessed at once, ten are answered, and only the guesser is shut out', async () => {
+    const person = await signUp(server);
+    assert.deepEqual(tally(await atOnce(30, () => guess('192.0.2.1', person))), { 401: 10, 429: 20 });
+
+    const { status, headers, body } = await signIn('192.0.2.1', person);
+    assert.equal(status, 429);
+    assert.match(body.error.message, /^Too many wrong passwords\. Try again in \d+ minutes$/);
+    assert.ok(headers.get('Retry-After') > 0 && headers.get('Retry-After') <= 900);
+    assert.equal((await signIn('192.0.2.2', person)).status, 200);
+
+    server.clock.advance({ minutes: 15 });
+    assert.equal((await signIn('192.0.2.1', person)).status, 200);
+  });
+
+  test('a right guess is refused if wrong ones used up the allowance while it was being checked', async () => {
+    const allowance = rateLimit('riddles', { most: 2, per: { hours: 1 }, message: 'No more' })('sphinx');
+    const attempt = (check) => limitGuesses({ system: server }, [allowance], check);
+    const slowAndRight = () => atOnce(2, () => attempt(() => false)).then(() => 'right');
+    await assert.rejects(attempt(slowAndRight), { status: 429 });
+  });
+
+  test('an address with no account is limited in the same way, and an IPv6 /64 is one network', async () => {
+    const nobody = newcomer();
+    const replies = await atOnce(12, (index) => guess(`2001:db8:0:1::${index}`, nobody));
+    assert.deepEqual(tally(replies), { 401: 10, 429: 2 });
+  });
+
+  test('guesses from many networks stop at fifty, sign nobody out, and a reset lets the owner in', async () => {
+    const person = await signUp(server);
+    const replies = await atOnce(52, (index) => guess(`198.51.100.${index}`, person));
+    assert.deepEqual(tally(replies), { 401: 50, 429: 2 });
+    assert.ok(await tokenWorks(server, person));
+
+    await reset(person, await resetCodeFor(person));
+    assert.equal((await signInAgain({ ...person, password: NEW_PASSWORD })).id, person.id);
+  });
+
+  test('one network cannot try a password on address after address', async () => {
+    await useAllButOne(passwordsFromNetwork('192.0.2.3'));
+    assert.deepEqual(tally(await atOnce(3, () => guess('192.0.2.3', newcomer()))), { 401: 1, 429: 2 });
+  });
+
+  test('right passwords use up nothing', async () => {
+    const person = await signUp(server);
+    assert.deepEqual(tally(await atOnce(15, () => signIn('192.0.2.4', person))), { 200: 15 });
+  });
+
+  test("someone at a signed-in device has ten guesses, and cannot hold up the owner's other device", async () => {
+    const borrowed = await signUp(server);
+    const owner = await signInAgain(borrowed);
+    const replies = await atOnce(12, () => borrowed.send('DELETE', '/me', { password: 'a guess' }));
+    assert.deepEqual(tally(replies), { 400: 10, 429: 2 });
+    await owner.post('/me/password', { currentPassword: owner.password, newPassword: NEW_PASSWORD });
+    assert.equal(await tokenWorks(server, borrowed), false);
+  });
+
+  test('an address gets eight codes an hour, whoever asks and however', async () => {
+    const person = await signUp(server, { verified: false });
+    const { email } = person;
+    const replies = await atOnce(20, (index) => from(`198.51.100.${index}`, '/auth/forgot', { email }));
+    assert.deepEqual(tally(replies), { 204: 7, 429: 13 });
+
+    const other = await signUp(server);
+    await assert.rejects(person.post('/auth/resend'), { status: 429 });
+    await assert.rejects(signUp(server, { email }), { status: 429 });
+    await assert.rejects(other.post('/me/email', { email, password: other.password }), { status: 429 });
+    await server.sweep();
+    assert.equal(server.mailbox.sentTo(email).length, 8);
+  });
+
+  test('one account cannot have codes sent to address after address', async () => {
+    const { send, password } = await signUp(server);
+    const replies = await atOnce(10, () => send('POST', '/me/email', { email: newAddress(), password }));
+    assert.deepEqual(tally(replies), { 204: 8, 429: 2 });
+  });
+
+  test("two hundred people sign up at once from one hall's Wi-Fi", async () => {
+    const people = await atOnce(200, () => signUp(server));
+    assert.equal(new Set(people.map(({ id }) => id)).size, 200);
+  });
+
+  test('a network that floods is stopped, and a restart forgets nothing', async () => {
+    await useAllButOne(codesFromNetwork('192.0.2.5'));
+    await server.restart();
+    const replies = await atOnce(3, () => from('192.0.2.5', '/auth/register', newcomer()));
+    assert.deepEqual(tally(replies), { 201: 1, 429: 2 });
+  });
+
+  test('with no proxy trusted, a caller cannot choose their network', async () => {
+    await server.restart({ env: { TRUST_PROXY: 'off' } });
+    const nobody = newcomer();
+    const replies = await atOnce(12, (index) => guess(`203.0.113.${index}`, nobody));
+    assert.deepEqual(tally(replies), { 401: 10, 429: 2 });
+  });
+}
