@@ -1,5 +1,3 @@
-import { enrol } from '../../test/support/people.js';
-
 export const after = ['sessions'];
 
 /** Who has booked every week of a repeat, from its first. */
@@ -22,7 +20,7 @@ const ONE_OFFS = {
 };
 
 /** Books the free sessions, then moves the match and cancels the repair café. */
-export default async function addBookings({ clubs, sessions, people, children, ago }) {
+export default async function addBookings({ sessions, people, children, ago }) {
   async function book({ id }, club, keys, restOfRepeat) {
     for (const person of keys.split(' ').map((key) => people[key] ?? children[key])) {
       const adult = (person.guardian ?? person).in(club);
@@ -32,8 +30,6 @@ export default async function addBookings({ clubs, sessions, people, children, a
   const edit = ({ id, club, updatedAt }, changes) =>
     club.founder.patch(`/sessions/${id}`, { updatedAt, ...changes });
 
-  const foundersFamily = { person: people.sam, dependantIds: [children.zara.id] };
-  await ago({ days: 29 }, () => enrol(clubs.football, 'member', foundersFamily));
   for (const [key, keys] of Object.entries(REGULARS)) {
     await ago({ days: 28 }, () => book(sessions[key].earlier[0], sessions[key].club, keys, true));
   }

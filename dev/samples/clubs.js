@@ -42,12 +42,16 @@ export default async function addClubs({ people, children, ago }) {
     const club = await ago({ days }, () => startClub(people[founder], details));
     const joining = juniors.split(' ').map((key) => children[key]);
 
+    function join(person, role) {
+      const dependantIds = joining.filter(({ guardian }) => guardian === person).map(({ id }) => id);
+      days -= 4;
+      return ago({ days }, () => enrol(club, role, { person, dependantIds }));
+    }
+
+    // For someone who is in already, joining only brings their children.
+    await join(people[founder]);
     for (const [role, keys] of Object.entries(roles)) {
-      for (const person of keys.split(' ').map((key) => people[key])) {
-        const dependantIds = joining.filter(({ guardian }) => guardian === person).map(({ id }) => id);
-        days -= 4;
-        await ago({ days }, () => enrol(club, role, { person, dependantIds }));
-      }
+      for (const key of keys.split(' ')) await join(people[key], role);
     }
     for (const [key, role] of Object.entries(invited)) {
       await club.founder.post('/invitations', { email: addressOf(key), role });

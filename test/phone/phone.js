@@ -40,8 +40,13 @@ export async function openAs(person, path) {
   render(<App />);
 }
 
+// The app writes its cache a moment after each change.
+const CACHE_WRITTEN_WITHIN_MS = 600;
+
 /** Closes the app and starts it again, with whatever it stored. */
 export async function restart(path) {
+  await callsEnded();
+  await new Promise((resolve) => setTimeout(resolve, CACHE_WRITTEN_WITHIN_MS));
   screen.unmount();
   await callsEnded();
   await openAs(null, path);
@@ -50,18 +55,33 @@ export async function restart(path) {
 // While a sheet is open, only what is in it can be reached.
 const inReach = () => within(screen.UNSAFE_queryAllByType(Modal).at(-1) ?? screen.UNSAFE_root);
 
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+/** Waits for a query to find something. Its failure lists the words on the screen, not the whole tree. */
+function find(description, query) {
+  const found = () => {
+    const matches = query();
+    if (matches.length === 0) throw new Error(description);
+    return matches;
+  };
+  const onTimeout = (error) =>
+    new Error(`Found no ${error.message} among: ${screen.queryAllByText(/./).map(textOf).join(' | ')}`);
+  return waitFor(found, { onTimeout });
+}
+
 const CONTROL = new RegExp(`^(${CONTROL_ROLES.join('|')})$`);
 
 /** Presses the first control with exactly this text or label, once it is there and enabled. */
 export async function press(name) {
-  const [control] = await waitFor(() => inReach().getAllByRole(CONTROL, { name, disabled: false }));
+  const enabled = () => inReach().queryAllByRole(CONTROL, { name, disabled: false });
+  const [control] = await find(`enabled control "${name}"`, enabled);
   await act(async () => void fireEvent.press(control));
 }
 
 export async function type(label, text) {
-  const fields = await waitFor(() => inReach().getAllByLabelText(label));
+  const fields = await find(`field "${label}"`, () => inReach().queryAllByLabelText(label));
   await act(async () => void fireEvent.changeText(fields.at(-1), text));
 }
 
 /** Waits for a text, or part of one, to be on the screen. */
-export const see = (text) => screen.findAllByText(text, { exact: false });
+export const see = (text) => find(`text "${text}"`, () => screen.queryAllByText(text, { exact: false }));

@@ -27,6 +27,12 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 jest.mock('expo-crypto', () => require('node:crypto'));
 
 jest.mock('expo-constants', () => ({
