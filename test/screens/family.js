@@ -1,7 +1,7 @@
 const list = { route: 'Dependants', at: '/account/dependants' };
 
 export default [
-  { ...list, name: 'dependants', who: 'priya', shows: 'never their other clubs' },
+  { ...list, name: 'dependants', who: 'priya', shows: 'Age 8' },
   { ...list, name: 'no dependants', who: 'tom', shows: 'No dependants yet' },
   {
     ...list,

@@ -54,7 +54,7 @@ function CodeEntry({ deadLink, onFound }) {
         </Form>
       </Card>
       <Text variant="meta" centre>
-        No code? Ask the club's committee for it, or for an invitation by e-mail.
+        No code? Ask the committee for it, or for an invitation.
       </Text>
     </Screen>
   );

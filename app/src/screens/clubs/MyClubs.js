@@ -6,6 +6,7 @@ import { List } from '../../components/List';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { useClubs } from '../../context/ClubContext';
 import { useOpen } from '../../navigation/useOpen';
 import { WaysIn } from '../picker/WaysIn';
@@ -35,7 +36,11 @@ export function MyClubs() {
           </Row>
         )}
         empty={{ title: "You're not in any club yet", message: 'Join one with its code, or start your own.' }}
-        footer={<WaysIn />}
+        footer={
+          <Section title="Add a club">
+            <WaysIn />
+          </Section>
+        }
       />
       <ActionSheet
         visible={chosen}

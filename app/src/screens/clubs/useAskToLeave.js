@@ -6,10 +6,11 @@ export function useAskToLeave() {
   const confirm = useConfirm();
   const leave = useLeaveClub();
 
-  return async ({ id, name, dependants }) => {
+  return async ({ id, name, dependants, can }) => {
     const lines = [
       dependants.length > 0 && `You take ${dependants.map((child) => child.name).join(' and ')} with you.`,
-      "Your bookings for its future sessions are cancelled. If you are the club's only adult, it closes.",
+      'Your bookings for its future sessions are cancelled.',
+      can.includes('club.manage') && "If you are the club's only adult, it closes for good.",
     ];
     const message = lines.filter(Boolean).join(' ');
     if (await confirm({ title: `Leave ${name}?`, message, confirmLabel: 'Leave club', danger: true })) {

@@ -49,7 +49,7 @@ export function Dependants({ navigation }) {
         footer={
           hasAny && (
             <Text variant="meta" centre>
-              A club sees only the children you put in it, and never their other clubs.
+              A club sees only the children you put in it.
             </Text>
           )
         }

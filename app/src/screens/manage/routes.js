@@ -32,7 +32,7 @@ export default [
     name: 'Person',
     place: 'club',
     path: 'people/:memberId',
-    title: 'Person',
+    title: 'Details',
     component: Person,
     needs: 'member.details',
   },
