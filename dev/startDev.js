@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { startHatstand } from '../server/src/server.js';
 import { readSettings } from '../server/src/settings.js';
 import { movableClock } from '../test/support/clock.js';
+import { startGateway } from '../test/support/gateway.js';
 import { startMailbox } from '../test/support/mailbox.js';
 import { fillSamples, SAMPLE_ENV } from './fillSamples.js';
 import { startInbox } from './inbox/inbox.js';
@@ -20,10 +21,13 @@ const forInbox = ({ recipients, subject, text, date }) => ({
  */
 export async function startDev({ port, folder, webAppDir, fresh, withSamples }) {
   const mailbox = await startMailbox();
+  const gateway = await startGateway();
   const inbox = await startInbox({
     port: port && port + 1,
     feeds: {
       Mail: () => mailbox.all.map(forInbox),
+      Pushes: () =>
+        gateway.all.map(({ token, title, message, at }) => ({ to: token, title, text: message, at })),
     },
   });
 
@@ -38,6 +42,7 @@ export async function startDev({ port, folder, webAppDir, fresh, withSamples }) 
     PORT: String(port),
     DATA_DIR: join(folder, 'data'),
     SMTP_URL: mailbox.url,
+    PUSH_GATEWAY_URL: gateway.url,
     WEB_APP_DIR: webAppDir,
     LOG_LEVEL: 'warn',
   });
@@ -48,6 +53,7 @@ export async function startDev({ port, folder, webAppDir, fresh, withSamples }) 
     await fillSamples({ url, clock, mailbox, sweep });
     await sweep();
     mailbox.all.splice(0);
+    gateway.all.splice(0);
   }
   writeFileSync(readyMark, '');
 
@@ -56,7 +62,7 @@ export async function startDev({ port, folder, webAppDir, fresh, withSamples }) 
     inboxUrl: inbox.url,
     async stop() {
       await stop();
-      await Promise.all([inbox.stop(), mailbox.stop()]);
+      await Promise.all([inbox.stop(), mailbox.stop(), gateway.stop()]);
     },
   };
 }

@@ -9,6 +9,7 @@ const CODE = /\b\d{6}\b/;
 export async function startMailbox() {
   const mails = arrivals();
   let down = false;
+  const gates = new Map();
 
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -16,6 +17,7 @@ export async function startMailbox() {
     closeTimeout: 1,
     onMailFrom: (address, session, done) =>
       done(down ? Object.assign(new Error('Try again later'), { responseCode: 451 }) : null),
+    onRcptTo: ({ address }, session, done) => (gates.has(address) ? gates.get(address)(done) : done()),
     onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
       simpleParser(stream)
@@ -40,6 +42,8 @@ export async function startMailbox() {
     next,
     nextCode: async (address) => CODE.exec((await next(address, CODE)).text)[0],
     sentTo: (address) => mails.all.filter((mail) => mail.recipients.includes(address)),
+    /** Mail to this address waits until `gate(done)` calls `done`, with an error to refuse it. */
+    intercept: (address, gate) => gates.set(address, gate),
     setDown(isDown) {
       down = isDown;
     },

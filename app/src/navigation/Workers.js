@@ -1,4 +1,5 @@
 import { LiveUpdates } from '../context/LiveUpdates';
+import { Pushes } from './Pushes';
 
 /**
  * Work that goes on for as long as someone is signed in, whichever club or screen is open.
@@ -8,6 +9,7 @@ export function Workers() {
   return (
     <>
       <LiveUpdates />
+      <Pushes />
     </>
   );
 }

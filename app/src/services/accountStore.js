@@ -4,6 +4,7 @@ import { onOnlineChange } from '../utils/online';
 import { readStored, removeStored, removeUnder, storageKey, writeStored } from '../utils/storage';
 import { accountService } from './accountService';
 import { createConnection } from './connection';
+import { pushService } from './pushService';
 
 const USER = storageKey('user');
 const SIGN_OUT_OWED = storageKey('signOutOwed');
@@ -46,6 +47,7 @@ export function createAccountStore() {
     const { user, connection } = state;
     show({ expired: expired && Boolean(user) });
     if (!user) return;
+    Promise.allSettled([pushService.dismissAll(), pushService.unregister()]);
     await connection.close();
     if (expired) return;
     clearTab();
@@ -76,6 +78,8 @@ export function createAccountStore() {
     return inTurn(async () => {
       const grant = await accountService[method](details);
       await removeStored(SIGN_OUT_OWED);
+      // A push for the last person may have come since they left.
+      pushService.dismissAll().catch(leaveForLater);
       await enterEverywhere(grant);
       return grant.user;
     });

@@ -1,7 +1,4 @@
-import { getRandomValues } from 'expo-crypto';
-
-// Browsers have randomUUID only over HTTPS.
-const newKey = () => getRandomValues(new Uint32Array(4)).join('-');
+import { uniqueKey } from '../utils/uniqueKey';
 
 const outcomeUnknown = (error) => error.status === 0 || error.status >= 500;
 
@@ -14,7 +11,7 @@ export function createAttempts(request) {
 
   return async (call) => {
     const thing = JSON.stringify(call);
-    if (call.method === 'POST' && !keys.has(thing)) keys.set(thing, newKey());
+    if (call.method === 'POST' && !keys.has(thing)) keys.set(thing, uniqueKey());
     try {
       const reply = await request({
         ...call,

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { collectComplaints } from '../../support/complaints';
 import { callsEnded, setOnline } from './network';
+import { resetSystem } from './notifications';
 
 configure({ asyncUtilTimeout: 15_000 });
 Error.stackTraceLimit = 12;
@@ -26,6 +27,7 @@ afterEach(async () => {
   await callsEnded();
   await AsyncStorage.clear();
   jest.requireMock('expo-secure-store').keychain.clear();
+  resetSystem();
   setOnline(true);
   globalThis.outsideJest.server.clock.reset();
 

@@ -8,6 +8,8 @@ axios.defaults.env.fetch = phoneFetch;
 
 jest.mock('@react-native-community/netinfo', () => require('./network').netInfo);
 
+jest.mock('expo-notifications', () => require('./notifications'));
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

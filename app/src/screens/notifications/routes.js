@@ -1,1 +1,13 @@
-export default [];
+import { NotificationSettings } from './NotificationSettings';
+
+export default [
+  {
+    name: 'NotificationSettings',
+    place: 'account',
+    path: 'account/notifications',
+    title: 'Notification Settings',
+    component: NotificationSettings,
+    icon: 'bell-outline',
+    row: { says: 'Choose what this device tells you about' },
+  },
+];
