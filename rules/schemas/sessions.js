@@ -40,3 +40,16 @@ export function timingProblem({ startsAt, endsAt, repeatUntil }, timeZone) {
   if (count === 0) return { repeatUntil: 'Choose a day after the first session' };
   return count > LIMITS.repeats ? { repeatUntil: `A repeat makes at most ${LIMITS.repeats} sessions` } : null;
 }
+
+const timing = newSession.pick({ startsAt: true, endsAt: true, repeatUntil: true });
+
+/** For the form, which knows the club's zone. It checks the times even while other fields are wrong. */
+export const sessionForm = (timeZone) =>
+  newSession.superRefine(
+    (values, context) => {
+      for (const [field, message] of Object.entries(timingProblem(values, timeZone) ?? {})) {
+        context.addIssue({ code: 'custom', path: [field], message });
+      }
+    },
+    { when: ({ value }) => timing.safeParse(value).success },
+  );

@@ -1,0 +1,22 @@
+import { localDay } from '#rules/dates.js';
+import { useNavigation } from '@react-navigation/native';
+import { DateTile } from '../../components/DateTile';
+import { Row } from '../../components/Row';
+import { useClub } from '../../context/ClubContext';
+import { dotted, timesOf } from '../sessions/words';
+
+/** A row that opens a session: its `id`, `title`, times and `venue`. Other props go to Row. */
+export function DatedRow({ session, now, ...row }) {
+  const navigation = useNavigation();
+  const { timeZone } = useClub();
+  const day = localDay(session.startsAt, timeZone);
+  return (
+    <Row
+      left={<DateTile day={day} strong={day <= localDay(now, timeZone)} />}
+      title={session.title}
+      subtitle={dotted(timesOf(session, timeZone), session.venue)}
+      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { useConnection } from '../../context/AccountContext';
+import { useClub } from '../../context/ClubContext';
+import { useNextBookings } from '../../services/bookings';
+import { NEXT_SESSIONS, useSessions } from '../../services/sessions';
+import { useNow } from '../../utils/useNow';
+import { ComingUp } from './ComingUp';
+import { FirstSteps } from './FirstSteps';
+import { Greeting } from './Greeting';
+import { NextBookings } from './NextBookings';
+import { NextDuties } from './NextDuties';
+
+export function Home() {
+  const { id, can } = useClub();
+  const { caches } = useConnection();
+  const now = useNow();
+
+  return (
+    <Loaded query={[useNextBookings(), useSessions(NEXT_SESSIONS.params)]}>
+      {(bookings, sessions) => (
+        <Screen hero={<Greeting now={now} />} onRefresh={() => caches.refetch({ clubId: id })}>
+          {can.includes('club.manage') && <FirstSteps />}
+          {can.includes('register.take') && <NextDuties now={now} />}
+          {sessions.length > 0 && <NextBookings bookings={bookings} now={now} />}
+          <ComingUp sessions={sessions} now={now} />
+        </Screen>
+      )}
+    </Loaded>
+  );
+}

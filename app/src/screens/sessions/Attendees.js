@@ -1,0 +1,96 @@
+import { formatWhen } from '#rules/dates.js';
+import { hasEnded, isOpen } from '#rules/places.js';
+import { useState } from 'react';
+import { Hero } from '../../components/Hero';
+import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { useSnackbar } from '../../components/useSnackbar';
+import { useClub } from '../../context/ClubContext';
+import { useAttendees, useBook } from '../../services/bookings';
+import { useSession } from '../../services/sessions';
+import { useNow } from '../../utils/useNow';
+import { BookingRow } from './BookingRow';
+import { MemberSearchSheet } from './MemberSearchSheet';
+import { useAskToCancel } from './useAskToCancel';
+import { takeUp } from './words';
+
+const OUTCOMES = {
+  confirmed: 'is booked',
+  pending_payment: 'has a place held while it is paid for',
+  waitlisted: 'is on the waitlist',
+};
+
+function BookSomeoneOn({ session, bookings, onClose }) {
+  const snackbar = useSnackbar();
+  const { mutateAsync } = useBook(session.id);
+
+  async function book({ personRef, name }) {
+    const { items } = await mutateAsync({ personRefs: [personRef] });
+    snackbar(`${name} ${OUTCOMES[items[0].status]}`, { tone: 'good' });
+  }
+
+  const added = new Set(bookings.map(({ personRef }) => personRef));
+  return (
+    <MemberSearchSheet needsNetwork title="Book someone on" added={added} onPick={book} onClose={onClose} />
+  );
+}
+
+function AttendeeList({ session }) {
+  const { timeZone } = useClub();
+  const now = useNow();
+  const attendees = useAttendees(session.id);
+  const askToCancel = useAskToCancel();
+  const [searching, setSearching] = useState(false);
+
+  const manages = session.can.includes('booking.manage') && !hasEnded(session, now);
+  const add = manages &&
+    isOpen(session, now) && {
+      label: 'Book someone on',
+      icon: 'account-plus',
+      onPress: () => setSearching(true),
+    };
+  const when = formatWhen(session.startsAt, session.endsAt, timeZone);
+  const cancelButton = (booking) => (
+    <IconButton
+      needsNetwork
+      icon="close"
+      colour="quiet"
+      label={`Cancel booking for ${booking.name}`}
+      onPress={() => askToCancel(booking)}
+    />
+  );
+
+  return (
+    <Screen scroll={false} fab={add}>
+      <List
+        rows
+        query={attendees}
+        header={<Hero card eyebrow={when} title={session.title} subtitle={takeUp(session)} />}
+        sectionOf={({ status }) => (status === 'waitlisted' ? 'Waiting' : 'Booked')}
+        renderItem={(booking) => <BookingRow booking={booking} action={manages && cancelButton(booking)} />}
+        empty={{
+          icon: 'account-group',
+          title: 'Nobody has booked',
+          message: 'People appear here as they book.',
+        }}
+      />
+      {searching && (
+        <BookSomeoneOn
+          session={session}
+          bookings={attendees.data ?? []}
+          onClose={() => setSearching(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function Attendees({ route }) {
+  return (
+    <Loaded query={useSession(route.params.sessionId)}>
+      {(session) => <AttendeeList session={session} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,67 @@
+import { LIMITS } from '#rules/limits.js';
+import { useState } from 'react';
+import { Icon } from '../../components/Icon';
+import { Initials } from '../../components/Initials';
+import { List } from '../../components/List';
+import { Pill } from '../../components/Pill';
+import { Row } from '../../components/Row';
+import { SearchField } from '../../components/SearchField';
+import { Sheet } from '../../components/Sheet';
+import { useMemberSearch } from '../manage/useMemberSearch';
+
+const NO_MATCH = {
+  icon: 'magnify',
+  title: 'Nobody matches',
+  message: 'Only people who have joined the club are listed.',
+};
+
+function MemberRow({ member, added, onPick, needsNetwork }) {
+  const { personRef, name, guardianName } = member;
+  return (
+    <Row
+      left={<Initials round id={personRef} name={name} />}
+      title={name}
+      subtitle={guardianName && `With ${guardianName}`}
+      right={
+        added ? (
+          <Pill tone="good" icon="check" label="Added" />
+        ) : (
+          <Icon name="plus-circle-outline" size={26} />
+        )
+      }
+      chevron={false}
+      needsNetwork={needsNetwork}
+      onPress={added ? undefined : () => onPick(member)}
+    />
+  );
+}
+
+/**
+ * Finds people in the club, and stays open so that several can be picked. Mount it to open it.
+ * `added` is a Set of the personRefs that cannot be picked again. Other props go to Sheet.
+ */
+export function MemberSearchSheet({ added, onPick, needsNetwork, ...sheet }) {
+  const [typed, setTyped] = useState('');
+  const found = useMemberSearch({ status: 'active' }, typed);
+  const search = (
+    <SearchField label="Search people" maxLength={LIMITS.name} value={typed} onChange={setTyped} />
+  );
+
+  return (
+    <Sheet visible fill top={search} {...sheet}>
+      <List
+        plain
+        {...found}
+        empty={NO_MATCH}
+        renderItem={(member) => (
+          <MemberRow
+            member={member}
+            added={added.has(member.personRef)}
+            onPick={onPick}
+            needsNetwork={needsNetwork}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

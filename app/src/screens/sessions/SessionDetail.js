@@ -1,0 +1,58 @@
+import { useLayoutEffect } from 'react';
+import { Button } from '../../components/Button';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { useSession } from '../../services/sessions';
+import { useNow } from '../../utils/useNow';
+import { AttendeeChoice } from './detail/AttendeeChoice';
+import { BookBar } from './detail/BookBar';
+import { Confirmation } from './detail/Confirmation';
+import { FamilyBookings } from './detail/FamilyBookings';
+import { OrganiserTools } from './detail/OrganiserTools';
+import { SessionFacts } from './detail/SessionFacts';
+import { SessionHero } from './detail/SessionHero';
+import { SessionNotice } from './detail/SessionNotice';
+import { useBookingDraft } from './detail/useBookingDraft';
+
+function useHeader(navigation, { id, kind, status, can }) {
+  const editable = can.includes('session.edit') && status !== 'cancelled';
+  useLayoutEffect(() => {
+    const edit = () => navigation.navigate('EditSession', { sessionId: id });
+    navigation.setOptions({
+      title: kind === 'event' ? 'Event' : 'Session',
+      headerRight: () => editable && <Button small kind="header" icon="pencil" label="Edit" onPress={edit} />,
+    });
+  }, [navigation, id, kind, editable]);
+}
+
+function SessionPage({ navigation, session, onRefresh }) {
+  const now = useNow();
+  const draft = useBookingDraft(session, now);
+  useHeader(navigation, session);
+
+  return (
+    <Screen
+      hero={<SessionHero session={session} now={now} />}
+      footer={draft.isOffered && <BookBar session={session} draft={draft} />}
+      onRefresh={onRefresh}
+    >
+      <SessionNotice session={session} now={now} />
+      <FamilyBookings session={session} now={now} />
+      <AttendeeChoice session={session} draft={draft} />
+      <SessionFacts session={session} now={now} />
+      <OrganiserTools session={session} now={now} />
+      {draft.made && <Confirmation session={session} bookings={draft.made} onClose={draft.dismiss} />}
+    </Screen>
+  );
+}
+
+export function SessionDetail({ navigation, route }) {
+  const query = useSession(route.params.sessionId);
+  return (
+    <Loaded query={query}>
+      {(session) => (
+        <SessionPage key={session.id} navigation={navigation} session={session} onRefresh={query.refetch} />
+      )}
+    </Loaded>
+  );
+}

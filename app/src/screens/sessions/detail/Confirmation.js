@@ -1,0 +1,62 @@
+import { formatShortDay, localDay } from '#rules/dates.js';
+import { HOLD_MINUTES } from '#rules/places.js';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Hero } from '../../../components/Hero';
+import { Sheet } from '../../../components/Sheet';
+import { useClub } from '../../../context/ClubContext';
+import { usePushOffer } from '../../notifications/usePushOffer';
+import { BookingRow } from '../BookingRow';
+import { counted, dotted, timesOf } from '../words';
+
+// The first that fits any of the bookings speaks for them all.
+const OUTCOMES = [
+  {
+    status: 'pending_payment',
+    title: 'Your place is held',
+    next: `Pay within ${HOLD_MINUTES} minutes to keep it.`,
+  },
+  { status: 'confirmed', title: 'Booking confirmed' },
+  { status: 'waitlisted', title: "You're on the waitlist", next: "We'll tell you if a place comes free." },
+];
+
+function LaterWeeks({ bookings }) {
+  if (bookings.length === 0) return null;
+  const weeksOf = (some) => new Set(some.map(({ sessionId }) => sessionId)).size;
+  const full = weeksOf(bookings.filter(({ status }) => status === 'waitlisted'));
+  return (
+    <Banner
+      icon="repeat"
+      tone={full ? 'waiting' : 'good'}
+      title={`${counted(weeksOf(bookings), 'later week')} added`}
+      message={full > 0 && `You are on the waitlist for ${full} of them.`}
+    />
+  );
+}
+
+/** What came of pressing Book. */
+export function Confirmation({ session, bookings, onClose }) {
+  const { timeZone } = useClub();
+  const offerPushes = usePushOffer();
+  const here = bookings.filter(({ sessionId }) => sessionId === session.id);
+  const { title, next } = OUTCOMES.find((outcome) =>
+    bookings.some(({ status }) => status === outcome.status),
+  );
+  const when = dotted(formatShortDay(localDay(session.startsAt, timeZone)), timesOf(session, timeZone));
+
+  function close() {
+    onClose();
+    offerPushes();
+  }
+
+  return (
+    <Sheet visible title={title} onClose={close} footer={<Button label="Done" onPress={close} />}>
+      <Hero card eyebrow={when} title={session.title} subtitle={session.venue} />
+      {here.map((booking) => (
+        <BookingRow bare key={booking.id} booking={booking} />
+      ))}
+      <LaterWeeks bookings={bookings.filter((booking) => !here.includes(booking))} />
+      {next && <Banner message={next} />}
+    </Sheet>
+  );
+}

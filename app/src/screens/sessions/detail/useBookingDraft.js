@@ -1,0 +1,56 @@
+import { isOpen } from '#rules/places.js';
+import { useState } from 'react';
+import { useBook } from '../../../services/bookings';
+
+/** Where only one of the family takes part in the club, a booking is surely for them. */
+function obviousChoice(family) {
+  const takingPart = family.length === 1 ? family : family.filter(({ guardianOnly }) => !guardianOnly);
+  return takingPart.length === 1 ? [takingPart[0].personRef] : [];
+}
+
+/**
+ * The booking that is being put together on Session Detail: the `candidates` who could be booked, those
+ * `chosen`, and, once `book` has succeeded, the bookings it `made`.
+ */
+export function useBookingDraft(session, now) {
+  const { mutateAsync } = useBook(session.id);
+  const [ticked, setTicked] = useState(() => obviousChoice(session.family));
+  const [everyWeek, setEveryWeek] = useState(false);
+  const [problem, setProblem] = useState(null);
+  const [made, setMade] = useState(null);
+
+  const candidates = isOpen(session, now) ? session.family.filter(({ booking }) => !booking) : [];
+  // In the order they were ticked, which decides who gets the last place.
+  const chosen = ticked.flatMap((id) => candidates.filter(({ personRef }) => personRef === id));
+  const canRepeat = session.price === 0 && session.laterRepeats > 0;
+
+  function choose(personRef, on) {
+    const others = ticked.filter((id) => id !== personRef);
+    setTicked(on ? [...others, personRef] : others);
+    setProblem(null);
+  }
+
+  async function book() {
+    if (chosen.length === 0) return setProblem('Tick who the booking is for');
+    const personRefs = chosen.map(({ personRef }) => personRef);
+    const { items } = await mutateAsync({ personRefs, restOfRepeat: canRepeat && everyWeek });
+    setTicked(obviousChoice(session.family));
+    setEveryWeek(false);
+    setMade(items);
+  }
+
+  return {
+    candidates,
+    chosen,
+    choose,
+    canRepeat,
+    everyWeek,
+    setEveryWeek,
+    problem,
+    book,
+    made,
+    dismiss: () => setMade(null),
+    // Once one of the family is booked, Book stays out of the way until another is ticked.
+    isOffered: chosen.length > 0 || candidates.length === session.family.length,
+  };
+}

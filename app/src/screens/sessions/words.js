@@ -1,0 +1,20 @@
+import { formatTimeRange, zoneNote } from '#rules/dates.js';
+
+/** 1 place, 2 places. */
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Ann; Ann and Ben; Ann, Ben and Cat. */
+export const namesOf = (people) =>
+  people
+    .map(({ name }, index) => (index === 0 ? '' : index === people.length - 1 ? ' and ' : ', ') + name)
+    .join('');
+
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** 18:00–19:30, followed by the club's zone if the device is in another. */
+export const timesOf = ({ startsAt, endsAt }, timeZone) =>
+  [formatTimeRange(startsAt, endsAt, timeZone), zoneNote(startsAt, timeZone)].filter(Boolean).join(' ');
+
+/** 4 of 4 booked · 2 waiting */
+export const takeUp = ({ capacity, placesLeft, waiting }) =>
+  dotted(`${capacity - placesLeft} of ${capacity} booked`, waiting > 0 && `${waiting} waiting`);
