@@ -81,10 +81,10 @@ function envFor(name) {
   return { DATABASE_URL: url.href };
 }
 
-/** A PostgreSQL database with no tables, or a copy of `template`. */
-export async function newPostgres(template = 'template0') {
+/** A new PostgreSQL database, made with these options of CREATE DATABASE. By default it has no tables. */
+export async function newPostgres(options = 'template template0') {
   const name = `hatstand_test_${randomBytes(8).toString('hex')}`;
-  await asAdministrator((client) => client.query(`create database ${name} template ${template}`));
+  await asAdministrator((client) => client.query(`create database ${name} ${options}`));
   return {
     env: envFor(name),
     drop: () => asAdministrator((client) => client.query(`drop database if exists ${name} with (force)`)),
@@ -102,7 +102,7 @@ export async function freshPostgres() {
     await migrateOnce(envFor(`${template}_new`));
     await client.query(`alter database ${template}_new rename to ${template}`);
   });
-  return newPostgres(template);
+  return newPostgres(`template ${template}`);
 }
 
 /** A migrated database with no rows, as `{ env, drop() }`: on PostgreSQL when TEST_DATABASE_URL is set. */

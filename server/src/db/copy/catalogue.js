@@ -47,3 +47,26 @@ export async function listRowRules(db) {
       where not tgisinternal and tgenabled = 'O' and relnamespace = 'public'::regnamespace`);
   return rows;
 }
+
+/**
+ * Statements that refresh each copy that a foreign key keeps of a generated column. Another database may
+ * generate other values: what lower() does to a name depends on its locale and its version of Unicode.
+ */
+export async function listCopyRefreshes(db) {
+  const { rows } = await db.execute(sql`
+    select format('update %s copy set %s from %s source where %s and not (%s)',
+                  conrelid::regclass, string_agg(same, ', ') filter (where is_generated), confrelid::regclass,
+                  string_agg('copy.' || same, ' and ') filter (where not is_generated),
+                  string_agg('copy.' || same, ' and ') filter (where is_generated)) as statement
+      from pg_constraint
+        cross join unnest(conkey, confkey) as pair (own, other)
+        join pg_attribute own on (own.attrelid, own.attnum) = (conrelid, pair.own)
+        join pg_attribute other on (other.attrelid, other.attnum) = (confrelid, pair.other)
+        cross join lateral (
+          select format('%I = source.%I', own.attname, other.attname) as same,
+                 other.attgenerated <> '' as is_generated) as columns
+      where contype = 'f' and connamespace = 'public'::regnamespace
+      group by pg_constraint.oid, conrelid, confrelid
+      having bool_or(is_generated) and not bool_and(is_generated)`);
+  return rows.map(({ statement }) => statement);
+}

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { OperatorError } from '../errors.js';
 import { lockSchema, migrate, schemaVersion } from '../migrate.js';
-import { listRowRules, listTables, nameList } from './catalogue.js';
+import { listCopyRefreshes, listRowRules, listTables, nameList } from './catalogue.js';
 
 const namesOf = (tables) => nameList(tables.map(({ name }) => name));
 
@@ -72,6 +72,7 @@ export async function loadDatabase(db, { version, records, migrations }) {
   for (const { suspend } of rules) await db.execute(sql.raw(suspend));
   await fillTables(db, tables, records);
   await db.execute(sql`analyze ${namesOf(tables)}`);
+  for (const refresh of await listCopyRefreshes(db)) await db.execute(sql.raw(refresh));
   for (const { resume } of rules) await db.execute(sql.raw(resume));
 
   await migrate(db, migrations);
