@@ -5,7 +5,7 @@ import { startMailbox } from './mailbox.js';
 import { addDependant, addSession, enrol, signInAgain, signUp, startClub } from './people.js';
 import { runHatstand, startServerProcess } from './serverProcess.js';
 
-const PATHS = ['/me', '/clubs', '/dependants', '/club', '/members', '/sessions', '/bookings'];
+const PATHS = ['/me', '/clubs', '/dependants', '/club', '/members', '/sessions', '/bookings', '/log'];
 
 export async function backupPath(t) {
   const folder = await emptyFolder();
@@ -46,7 +46,7 @@ async function succeed(args, env) {
 export async function assertSameAnswersAlong(t, places) {
   const [mailbox, file] = await Promise.all([startMailbox(), backupPath(t)]);
   const serve = async ({ env }) => ({
-    ...(await startServerProcess({ ...env, SMTP_URL: mailbox.url })),
+    ...(await startServerProcess({ ...env, SMTP_URL: mailbox.url, PUBLIC_URL: 'https://clubs.example.org' })),
     mailbox,
     env,
   });

@@ -69,10 +69,11 @@ export async function loadDatabase(db, { version, records, migrations }) {
 
   // Tables then load in any order, and each foreign key is checked once rather than for every row.
   const rules = await listRowRules(db);
+  const refreshes = await listCopyRefreshes(db);
   for (const { suspend } of rules) await db.execute(sql.raw(suspend));
   await fillTables(db, tables, records);
   await db.execute(sql`analyze ${namesOf(tables)}`);
-  for (const refresh of await listCopyRefreshes(db)) await db.execute(sql.raw(refresh));
+  for (const refresh of refreshes) await db.execute(sql.raw(refresh));
   for (const { resume } of rules) await db.execute(sql.raw(resume));
 
   await migrate(db, migrations);
