@@ -17,7 +17,7 @@ const feeLine = ({ platformFeeFlat, currency }) =>
 
 function SettingsForm({ club, onSaved }) {
   const changeClub = useChangeClub();
-  const [defaults] = useState(() => clubSettings.parse(club));
+  const [defaults] = useState(club);
   const form = useForm({
     schema: clubSettings,
     defaults,
