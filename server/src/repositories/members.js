@@ -1,7 +1,9 @@
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import { clubMembers } from '../db/schema/members.js';
 import { people, users } from '../db/schema/people.js';
+import { notFound } from '../refusals.js';
 import { inFamily } from './family.js';
+import { acrossClubs } from './walls.js';
 
 const isActive = eq(clubMembers.status, 'active');
 
@@ -47,15 +49,32 @@ export const listCommitteeIds = async (call) =>
 export const listFamilyRows = (call, userId) =>
   membersWhere(call, inFamily(clubMembers.personRef, userId)).orderBy(clubMembers.sortName);
 
+// The lock makes a change of name, or a deletion, wait until the copy is made. A club's role cannot take it.
+function holdNames(call, joiners) {
+  const ids = joiners.map(({ personRef }) => personRef);
+  return acrossClubs(call, ({ db }) =>
+    db
+      .select({ personRef: people.id, sortName: people.sortName })
+      .from(people)
+      .where(inArray(people.id, ids))
+      .for('key share'),
+  );
+}
+
 /** Puts people, each `{ personRef, role, guardianOnly }`, in the club, or back in it. */
-export async function activateMembers({ db, clubId, now }, joiners) {
+export async function activateMembers(call, joiners) {
+  const { db, clubId, now } = call;
   const fresh = { status: 'active', removed: false, joinedAt: now };
-  const sortNameOf = (personRef) => sql`(select sort_name from ${people} where id = ${personRef})`;
+  const rows = (await holdNames(call, joiners)).map((name) => ({
+    ...joiners.find(({ personRef }) => personRef === name.personRef),
+    ...name,
+    ...fresh,
+    clubId,
+  }));
+  if (rows.length < joiners.length) throw notFound();
   await db
     .insert(clubMembers)
-    .values(
-      joiners.map((joiner) => ({ ...joiner, ...fresh, clubId, sortName: sortNameOf(joiner.personRef) })),
-    )
+    .values(rows)
     .onConflictDoUpdate({
       target: [clubMembers.personRef, clubMembers.clubId],
       set: { ...fresh, role: sql`excluded.role`, guardianOnly: sql`excluded.guardian_only` },

@@ -4,7 +4,7 @@ import { conflict, notFound } from '../refusals.js';
 import { currentClub, lockClub } from '../repositories/clubs.js';
 import { changeInvitation, findInvitationTo, saveInvitations } from '../repositories/invitations.js';
 import { findListed } from '../repositories/memberList.js';
-import { findActiveByEmail, listFamilyRows } from '../repositories/members.js';
+import { findActiveByEmail, findActivePerson, listFamilyRows } from '../repositories/members.js';
 import { inClub } from '../repositories/walls.js';
 import { logMemberChange } from './clubLog.js';
 import { notify } from './notify.js';
@@ -82,7 +82,9 @@ export async function myInvitation(call) {
 export function describeInvitation(account, clubId) {
   return inClub(account, clubId, async (call) => {
     const invitation = await myInvitation(call);
-    return { ...invitation, club: await currentClub(call) };
+    // Someone who is in the club already keeps their role.
+    const { role } = (await findActivePerson(call, call.user.id)) ?? invitation;
+    return { ...invitation, role, club: await currentClub(call) };
   });
 }
 

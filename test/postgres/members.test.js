@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { enrol, memberRow, newAddress, signUp, startClub } from '../support/people.js';
+import {
+  addDependant,
+  addSession,
+  enrol,
+  memberRow,
+  newAddress,
+  signUp,
+  startClub,
+} from '../support/people.js';
 import { startServer } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
 
@@ -64,4 +72,24 @@ test('someone who joins as the only adult leaves is never left in a club with no
       one.send('POST', '/club/leave'),
     );
     assert.match(statuses.join(), /^(200,409|204,404)$/);
+  }));
+
+test('a booking made at the moment of a removal does not keep its place', () =>
+  inEachRound(async (one, other, club) => {
+    const { id } = await addSession(club, { capacity: 1 });
+    await Promise.all([
+      one.delete(other.path),
+      other.send('POST', `/sessions/${id}/bookings`, { personRef: other.id }),
+    ]);
+    assert.equal((await one.get(`/sessions/${id}`)).placesLeft, 1);
+  }));
+
+test('a child who is renamed as they are put in a club is found by the new name', () =>
+  inEachRound(async (one) => {
+    const { id } = await addDependant(one);
+    await Promise.all([
+      one.put(`/club/dependants/${id}`),
+      one.via(second).patch(`/dependants/${id}`, { name: 'Wren' }),
+    ]);
+    assert.equal((await one.list('/members?search=wren')).length, 1);
   }));
