@@ -13,7 +13,6 @@ export function Tabs() {
   const wide = useWide();
   const { whereabouts } = useFrame();
   const tabs = routesIn('tab');
-  if (tabs.length === 0) return null;
 
   return (
     <Tab.Navigator

@@ -24,7 +24,7 @@ import welcome from '../screens/welcome/routes';
  * title      for the header and the browser. navigation.setOptions({ title, headerRight }) changes the header.
  * component  the screen.
  * needs      an action in the club's `can`. Without it the screen says "You don't have access".
- * header     false for a screen that draws its own top. That is the default for welcome and unverified.
+ * options    more options for its stack. Welcome and unverified screens have no header.
  * icon       for its tab, tile or row.
  * tile, row  { says, label (the title if left out) }, to list a club screen on Manage or an account
  *            screen on Profile. See useMenu.

@@ -11,13 +11,13 @@ export const STACK_OPTIONS = {
 };
 
 export function stackScreen(route) {
-  const { name, title, place, header = place !== 'welcome' && place !== 'unverified', options } = route;
+  const { name, title, place, options } = route;
   return (
     <Stack.Screen
       key={name}
       name={name}
       component={route.component}
-      options={{ title, headerShown: header, ...options }}
+      options={{ title, headerShown: place !== 'welcome' && place !== 'unverified', ...options }}
       layout={({ children }) => <Page route={route}>{children}</Page>}
     />
   );

@@ -27,7 +27,7 @@ function clubRoute({ place, clubId, name, params }, { current, lastTab }) {
 export function stateShowing(target, { stage, current, lastTab }) {
   if (target?.clubId) return stack(clubRoute(target, { current, lastTab }));
 
-  const first = { name: routesIn(stage)[0]?.name };
+  const first = { name: routesIn(stage)[0].name };
   const { name, params, path } = target ?? first;
   if (name === first.name || name === 'ClubPicker') return stack({ name, params });
   const under = current?.routes.filter((route) => route.name !== name) ?? [first];

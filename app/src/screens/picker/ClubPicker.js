@@ -3,7 +3,6 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useClubs } from '../../context/ClubContext';
-import { BrandHeader } from '../../navigation/BrandHeader';
 import { useOpen } from '../../navigation/useOpen';
 import { ClubRow } from './ClubRow';
 import { InvitationRow } from './InvitationRow';
@@ -18,34 +17,31 @@ export function ClubPicker() {
   useWarmClubs();
 
   return (
-    <>
-      <BrandHeader />
-      <Screen>
-        <Loaded query={query}>
-          {() => (
-            <>
-              <PickerIntro clubCount={clubs.length} invited={invitations.length > 0} />
-              {clubs.length > 0 && (
+    <Screen onRefresh={query.refetch}>
+      <Loaded query={query}>
+        {() => (
+          <>
+            <PickerIntro clubCount={clubs.length} invited={invitations.length > 0} />
+            {clubs.length > 0 && (
+              <Card rows>
+                {clubs.map((club) => (
+                  <ClubRow key={club.id} club={club} onPress={() => open('Club', { clubId: club.id })} />
+                ))}
+              </Card>
+            )}
+            {invitations.length > 0 && (
+              <Section title="Invitations">
                 <Card rows>
-                  {clubs.map((club) => (
-                    <ClubRow key={club.id} club={club} onPress={() => open('Club', { clubId: club.id })} />
+                  {invitations.map((club) => (
+                    <InvitationRow key={club.id} club={club} open={open} />
                   ))}
                 </Card>
-              )}
-              {invitations.length > 0 && (
-                <Section title="Invitations">
-                  <Card rows>
-                    {invitations.map((club) => (
-                      <InvitationRow key={club.id} club={club} open={open} />
-                    ))}
-                  </Card>
-                </Section>
-              )}
-              <WaysIn />
-            </>
-          )}
-        </Loaded>
-      </Screen>
-    </>
+              </Section>
+            )}
+            <WaysIn title={clubs.length + invitations.length > 0 ? 'Another club' : 'Get started'} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useClubs } from '../../context/ClubContext';
 import { useFrame } from '../../navigation/FrameContext';
-import { Splash } from '../../navigation/Splash';
 import { ClubPicker } from './ClubPicker';
 
 /** Where signing in, or starting the app, leads: the only club, the club that was active, or the picker. */
@@ -16,5 +15,5 @@ export function Start() {
     if (focused && clubId) open('Club', { clubId });
   }, [focused, clubId, open]);
 
-  return clubId ? <Splash /> : <ClubPicker />;
+  return clubId ? null : <ClubPicker />;
 }

@@ -1,5 +1,6 @@
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
 import { useOpen } from '../../navigation/useOpen';
 
 export const WAYS_IN = [
@@ -17,13 +18,15 @@ export const WAYS_IN = [
   },
 ];
 
-export function WaysIn() {
+export function WaysIn({ title }) {
   const open = useOpen();
   return (
-    <Card rows>
-      {WAYS_IN.map(({ screen, ...row }) => (
-        <Row key={screen} {...row} onPress={() => open(screen)} />
-      ))}
-    </Card>
+    <Section title={title}>
+      <Card rows>
+        {WAYS_IN.map(({ screen, ...row }) => (
+          <Row key={screen} {...row} onPress={() => open(screen)} />
+        ))}
+      </Card>
+    </Section>
   );
 }

@@ -1,7 +1,12 @@
+import { BrandHeader } from '../../navigation/BrandHeader';
 import { ClubPicker } from './ClubPicker';
 import { Start } from './Start';
 
-const page = { place: 'account', title: 'Your clubs', header: false, options: { animation: 'none' } };
+const page = {
+  place: 'account',
+  title: 'Your clubs',
+  options: { animation: 'none', header: () => <BrandHeader /> },
+};
 
 export default [
   { ...page, name: 'Start', path: '', component: Start },

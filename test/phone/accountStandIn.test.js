@@ -1,0 +1,21 @@
+import { openAs, press, screen, see, type } from './phone';
+
+jest.mock('../../app/src/services/accountService', () => require('../../dev/standins/accountService'));
+
+test('the accounts stand-in gives a role in each of two clubs, and a 403 or a 401 on demand', async () => {
+  await openAs(null);
+  await type('E-mail', 'anyone@example.org');
+  await type('Password', 'anything at all');
+  await press('Sign in');
+  await see('Understudy Choir');
+  await press('Stand-in Strikers');
+  await screen.findByLabelText('Switch club. Stand-in Strikers, Committee');
+
+  globalThis.accountStandIn.refuseWith(403);
+  await press('Sessions');
+  await see("You don't have access");
+
+  globalThis.accountStandIn.refuseWith(401);
+  await press(/^Switch club/);
+  await see("You've been signed out");
+});
