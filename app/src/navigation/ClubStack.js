@@ -1,17 +1,12 @@
-import { memo, useEffect } from 'react';
+import { memo } from 'react';
 import { useClub } from '../context/ClubContext';
 import { routesIn } from './addresses';
 import { ClubHeader } from './ClubHeader';
-import { useFrame } from './FrameContext';
 import { Stack, STACK_OPTIONS, stackScreen } from './stack';
 import { Tabs } from './Tabs';
 
 export const ClubStack = memo(function ClubStack() {
   const club = useClub();
-  const { whereabouts } = useFrame();
-
-  useEffect(() => whereabouts.enterClub(club.id), [whereabouts, club.id]);
-
   return (
     <Stack.Navigator screenOptions={{ ...STACK_OPTIONS, clubName: club.name }}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ header: () => <ClubHeader /> }} />

@@ -18,7 +18,14 @@ function createPilot(stage, whereabouts) {
   const container = createNavigationContainerRef();
   const stateOf = (target, current) =>
     stateShowing(target, { stage, current, lastTab: whereabouts?.lastTab });
-  const show = (target) => container.resetRoot(stateOf(target, container.getRootState()));
+
+  function show(target) {
+    const reset = () => container.resetRoot(stateOf(target, container.getRootState()));
+    // A first screen's effects run before the container's own.
+    if (container.isReady()) reset();
+    else container.addListener('ready', reset);
+  }
+
   return {
     container,
     stateOf,

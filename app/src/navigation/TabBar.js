@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
@@ -5,6 +6,7 @@ import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { useClub } from '../context/ClubContext';
 import { colours, radius, space } from '../theme';
+import { useFrame } from './FrameContext';
 import { mayOpen } from './mayOpen';
 
 function TabButton({ title, icon, count, selected, rail, onPress }) {
@@ -39,6 +41,10 @@ function TabButton({ title, icon, count, selected, rail, onPress }) {
 /** The tabs that this role may open: a bar along the bottom, or a `rail` down the left. */
 export function TabBar({ tabs, rail, state, navigation, insets }) {
   const club = useClub();
+  const { whereabouts } = useFrame();
+  const showing = state.routes[state.index].name;
+
+  useEffect(() => whereabouts.showTab(club.id, showing), [whereabouts, club.id, showing]);
 
   function choose(name) {
     const target = state.routes.find((route) => route.name === name).key;
@@ -63,7 +69,7 @@ export function TabBar({ tabs, rail, state, navigation, insets }) {
               title={title}
               icon={icon}
               count={badge?.(club)}
-              selected={name === state.routes[state.index].name}
+              selected={name === showing}
               rail={rail}
               onPress={() => choose(name)}
             />

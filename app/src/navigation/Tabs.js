@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWide } from '../components/useWide';
 import { useClub } from '../context/ClubContext';
 import { routesIn } from './addresses';
-import { useFrame } from './FrameContext';
 import { Page } from './Page';
 import { TabBar } from './TabBar';
 
@@ -11,7 +10,6 @@ const Tab = createBottomTabNavigator();
 export function Tabs() {
   const club = useClub();
   const wide = useWide();
-  const { whereabouts } = useFrame();
   const tabs = routesIn('tab');
 
   return (
@@ -19,7 +17,6 @@ export function Tabs() {
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} tabs={tabs} rail={wide} />}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom', clubName: club.name }}
-      screenListeners={({ route }) => ({ focus: () => whereabouts.showTab(club.id, route.name) })}
     >
       {tabs.map((route) => (
         <Tab.Screen

@@ -23,8 +23,7 @@ async function loadWhereabouts(userId) {
       const next = { clubId: clubIds.includes(kept.clubId) ? kept.clubId : null, tabs };
       if (JSON.stringify(next) !== JSON.stringify(kept)) keep(next);
     },
-    enterClub: (clubId) => keep({ ...kept, clubId }),
-    showTab: (clubId, tab) => keep({ ...kept, tabs: { ...kept.tabs, [clubId]: tab } }),
+    showTab: (clubId, tab) => keep({ clubId, tabs: { ...kept.tabs, [clubId]: tab } }),
   };
 }
 
