@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { book, cancelBooking, editSession } from '../support/bookings.js';
-import { assertOneGetsTheLastPlace, assertTapsMakeOneBooking } from '../support/lastPlace.js';
+import { assertPlacesGoInOrder, assertTapsMakeOneBooking } from '../support/bookingRaces.js';
 import { addSession, enrol, signUp, startClub } from '../support/people.js';
 import { startServer } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
@@ -19,7 +19,7 @@ const members = joined.map((member, index) => (index % 2 ? member.via(second) : 
 const lineOf = ({ id }) => club.founder.list(`/sessions/${id}/bookings`);
 
 test('P1: fifty people take the last place through two processes, and one gets it', () =>
-  assertOneGetsTheLastPlace(club, members));
+  assertPlacesGoInOrder(club, members, 1));
 
 test('P1: a tap on Book at each of two processes makes one booking', () =>
   assertTapsMakeOneBooking(club, [joined[0], joined[0].via(second)]));

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import * as fc from 'fast-check';
 import { book, cancelBooking, editSession, readSession } from '../support/bookings.js';
-import { assertOneGetsTheLastPlace, assertTapsMakeOneBooking } from '../support/lastPlace.js';
+import { assertPlacesGoInOrder, assertTapsMakeOneBooking } from '../support/bookingRaces.js';
 import { addSession, enrol, signUp, startClub } from '../support/people.js';
 import { startServer } from '../support/server.js';
 
@@ -13,7 +13,7 @@ const committee = club.founder;
 const members = await Promise.all(Array.from({ length: 50 }, () => enrol(club)));
 
 test('P1: fifty people take the last place at once, and one gets it', () =>
-  assertOneGetsTheLastPlace(club, members));
+  assertPlacesGoInOrder(club, members, 1));
 
 test('P1: two taps on Book make one booking', () => assertTapsMakeOneBooking(club, [members[0], members[0]]));
 

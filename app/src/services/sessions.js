@@ -3,7 +3,7 @@ import { useClubList, useClubMutation, useClubQuery } from './queries';
 
 export const ALL_SESSIONS = { path: '/sessions', list: true };
 export const CATEGORIES = { path: '/sessions/categories', params: { limit: LIMITS.page }, list: true };
-export const NEXT_SESSIONS = { ...ALL_SESSIONS, params: { goingAhead: true, limit: 4 } };
+export const NEXT_SESSIONS = { ...ALL_SESSIONS, params: { goingAhead: true, limit: 10 } };
 
 /** `params` are `category`, `mine`, `coaching`, `goingAhead`, `past` and `limit`. */
 export const useSessions = (params) => useClubList(ALL_SESSIONS.path, { params });

@@ -1,24 +1,37 @@
 import { EmptyState } from '../../components/EmptyState';
+import { useAccount } from '../../context/AccountContext';
 import { SessionPills } from '../sessions/pills';
 import { DatedRow } from './DatedRow';
 import { SessionsSection } from './SessionsSection';
 
-export function ComingUp({ sessions, now }) {
-  return (
-    <SessionsSection title="Coming up" filters={sessions.length > 0 && {}}>
-      {sessions.map((session) => (
-        <DatedRow key={session.id} session={session} now={now}>
-          <SessionPills session={session} now={now} />
-        </DatedRow>
-      ))}
-      {sessions.length === 0 && (
+const SHOWN = 4;
+
+/** The club's next sessions, apart from those that Home already shows as bookings or duties. */
+export function ComingUp({ sessions, bookings, now }) {
+  const { user } = useAccount();
+  if (sessions.length === 0) {
+    return (
+      <SessionsSection title="Coming up">
         <EmptyState
           compact
           icon="calendar-blank"
           title="Nothing on yet"
-          message="The club's next sessions will appear here, ready to book."
+          message="New sessions appear here, ready to book."
         />
-      )}
+      </SessionsSection>
+    );
+  }
+
+  const bookedIds = bookings.map(({ sessionId }) => sessionId);
+  const others = sessions.filter(({ id, coachId }) => !bookedIds.includes(id) && coachId !== user.id);
+  if (others.length === 0) return null;
+  return (
+    <SessionsSection title={others.length < sessions.length ? 'Also coming up' : 'Coming up'} filters={{}}>
+      {others.slice(0, SHOWN).map((session) => (
+        <DatedRow key={session.id} session={session} now={now}>
+          <SessionPills session={session} now={now} />
+        </DatedRow>
+      ))}
     </SessionsSection>
   );
 }

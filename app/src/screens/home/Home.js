@@ -23,7 +23,7 @@ export function Home() {
           {can.includes('club.manage') && <FirstSteps />}
           {can.includes('register.take') && <NextDuties now={now} />}
           {sessions.length > 0 && <NextBookings bookings={bookings} now={now} />}
-          <ComingUp sessions={sessions} now={now} />
+          <ComingUp sessions={sessions} bookings={bookings} now={now} />
         </Screen>
       )}
     </Loaded>

@@ -2,7 +2,7 @@ import { formatShortDay, localDay } from '#rules/dates.js';
 import { HOLD_MINUTES } from '#rules/places.js';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { Hero } from '../../../components/Hero';
+import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
 import { useClub } from '../../../context/ClubContext';
 import { usePushOffer } from '../../notifications/usePushOffer';
@@ -13,11 +13,17 @@ import { counted, dotted, timesOf } from '../words';
 const OUTCOMES = [
   {
     status: 'pending_payment',
+    icon: 'clock-outline',
     title: 'Your place is held',
     next: `Pay within ${HOLD_MINUTES} minutes to keep it.`,
   },
-  { status: 'confirmed', title: 'Booking confirmed' },
-  { status: 'waitlisted', title: "You're on the waitlist", next: "We'll tell you if a place comes free." },
+  { status: 'confirmed', icon: 'check-bold', title: 'Booking confirmed' },
+  {
+    status: 'waitlisted',
+    icon: 'timer-sand',
+    title: "You're on the waitlist",
+    next: "We'll tell you if a place comes free.",
+  },
 ];
 
 function LaterWeeks({ bookings }) {
@@ -39,7 +45,7 @@ export function Confirmation({ session, bookings, onClose }) {
   const { timeZone } = useClub();
   const offerPushes = usePushOffer();
   const here = bookings.filter(({ sessionId }) => sessionId === session.id);
-  const { title, next } = OUTCOMES.find((outcome) =>
+  const { icon, title, next } = OUTCOMES.find((outcome) =>
     bookings.some(({ status }) => status === outcome.status),
   );
   const when = dotted(formatShortDay(localDay(session.startsAt, timeZone)), timesOf(session, timeZone));
@@ -51,7 +57,7 @@ export function Confirmation({ session, bookings, onClose }) {
 
   return (
     <Sheet visible title={title} onClose={close} footer={<Button label="Done" onPress={close} />}>
-      <Hero card eyebrow={when} title={session.title} subtitle={session.venue} />
+      <EmptyState compact icon={icon} title={session.title} message={`${when}\n${session.venue}`} />
       {here.map((booking) => (
         <BookingRow bare key={booking.id} booking={booking} />
       ))}

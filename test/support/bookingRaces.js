@@ -2,14 +2,17 @@ import assert from 'node:assert/strict';
 import { book } from './bookings.js';
 import { addSession } from './people.js';
 
-/** Everyone goes for a session's only place at once. One gets it, and the rest wait in a line with no gaps. */
-export async function assertOneGetsTheLastPlace(club, callers) {
-  const session = await addSession(club, { capacity: 1 });
+/** Everyone goes for a new session at once. Each place is given once, and the rest wait in a line with no gaps. */
+export async function assertPlacesGoInOrder(club, callers, capacity) {
+  const session = await addSession(club, { capacity });
   const made = await Promise.all(callers.map((caller) => book(caller, session)));
 
-  assert.equal(made.filter(({ status }) => status === 'confirmed').length, 1);
+  assert.equal(made.filter(({ status }) => status === 'confirmed').length, capacity);
   const positions = made.map(({ position }) => position ?? 0).sort((a, b) => a - b);
-  assert.deepEqual(positions, [...callers.keys()]);
+  assert.deepEqual(
+    positions,
+    callers.map((caller, index) => Math.max(0, index + 1 - capacity)),
+  );
 }
 
 /** Each of `taps` is the same person, booking the same session at once. */
