@@ -41,7 +41,7 @@ export function timingProblem({ startsAt, endsAt, repeatUntil }, timeZone) {
   return count > LIMITS.repeats ? { repeatUntil: `A repeat makes at most ${LIMITS.repeats} sessions` } : null;
 }
 
-const timing = newSession.pick({ startsAt: true, endsAt: true, repeatUntil: true });
+const TIMES = ['startsAt', 'endsAt', 'repeatUntil'];
 
 /** For the form, which knows the club's zone. It checks the times even while other fields are wrong. */
 export const sessionForm = (timeZone) =>
@@ -51,5 +51,5 @@ export const sessionForm = (timeZone) =>
         context.addIssue({ code: 'custom', path: [field], message });
       }
     },
-    { when: ({ value }) => timing.safeParse(value).success },
+    { when: ({ issues }) => !issues.some(({ path }) => TIMES.includes(path[0])) },
   );

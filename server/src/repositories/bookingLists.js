@@ -6,7 +6,7 @@ import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
 import { headOfFamily, inFamily } from './family.js';
 import { pagedBy } from './paging.js';
-import { earliestStart, isLive, onceLapsed } from './places.js';
+import { earliestStart, firstOfFamily, isLive, onceLapsed } from './places.js';
 
 const NOW = sql.placeholder('now');
 
@@ -62,14 +62,21 @@ export async function findBooking(call, id) {
 /** Every booking of the caller's family, latest first; or only the live ones still to end, soonest first. */
 export async function listFamilyBookings({ db, clubId, user, now }, { upcoming, after, limit }) {
   const paging = upcoming ? soonestFirst : latestFirst;
-  const theirs = and(inFamily(bookings.personRef, user.id), eq(bookings.clubId, clubId));
   const toCome = and(
     isLive(now),
     gte(bookings.startsAt, earliestStart(clubId, now)),
     gt(sessions.endsAt, now),
   );
+  const where = and(upcoming ? toCome : sql`true`, paging.after(after));
+  const ids = firstOfFamily(bookings.id, {
+    userId: user.id,
+    clubId,
+    where,
+    order: paging.order,
+    limit: limit + 1,
+  });
   const rows = await selectBookings(db, now)
-    .where(and(theirs, upcoming ? toCome : undefined, paging.after(after)))
+    .where(sql`${bookings.id} = any(${ids})`)
     .orderBy(...paging.order)
     .limit(limit + 1);
   return paging.page(rows, limit);

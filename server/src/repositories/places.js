@@ -3,6 +3,7 @@
 import { sql } from 'drizzle-orm';
 import { bookings } from '../db/schema/bookings.js';
 import { sessions } from '../db/schema/sessions.js';
+import { inFamily } from './family.js';
 
 /** A condition: the booking has a place, holds one, or waits for one. */
 export const isLive = (now) =>
@@ -21,6 +22,14 @@ export const earliestStart = (clubId, now) => sql`(
   select ${now}::timestamptz - (ends_at - starts_at) from sessions longest
   where longest.club_id = ${clubId} order by ends_at - starts_at desc limit 1)`;
 
-/** A condition: the session is going on, or is still to come. */
-export const isUpcoming = (clubId, now) =>
-  sql`(${sessions.startsAt} >= ${earliestStart(clubId, now)} and ${sessions.endsAt} > ${now})`;
+/**
+ * An array of one column of a family's bookings in a club: the first `limit` of each person's that fit `where`,
+ * which may name their sessions. Asked person by person, the index gives them in order and reads no others.
+ */
+export const firstOfFamily = (column, { userId, clubId, where, order, limit }) => sql`array(
+  select own.value from people relative, lateral (
+    select ${column} as value from ${bookings} join ${sessions} on ${sessions.id} = ${bookings.sessionId}
+    where ${bookings.personRef} = relative.id and ${bookings.clubId} = ${clubId} and ${where}
+    order by ${sql.join(order, sql`, `)} limit ${limit}
+  ) own
+  where ${inFamily(sql`relative.id`, userId)})`;

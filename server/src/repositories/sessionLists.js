@@ -1,19 +1,20 @@
-import { and, eq, getTableColumns, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, lt, lte, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
 import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
 import { inFamily } from './family.js';
 import { pagedBy } from './paging.js';
-import { earliestStart, isLive, isUpcoming, placesLeft } from './places.js';
+import { earliestStart, firstOfFamily, isLive, placesLeft } from './places.js';
 
 const CLUB = sql.placeholder('clubId');
 const USER = sql.placeholder('userId');
 const NOW = sql.placeholder('now');
+const ROWS = sql`${sql.placeholder('limit')}::int + 1`;
 
-const keys = { startsAt: sessions.startsAt, id: sessions.id };
-const soonestFirst = pagedBy(keys);
-const latestFirst = pagedBy(keys, { descending: true });
+const KEYS = { startsAt: sessions.startsAt, id: sessions.id };
+const soonestFirst = pagedBy(KEYS);
+const latestFirst = pagedBy(KEYS, { descending: true });
 const byName = pagedBy({ name: sessions.category });
 
 const { description, repeatId, ...listed } = getTableColumns(sessions);
@@ -32,32 +33,42 @@ const placesOf = (db) =>
     .where(and(eq(bookings.sessionId, sessions.id), isLive(NOW)))
     .as('places');
 
-const isPast = and(lt(sessions.startsAt, NOW), lte(sessions.endsAt, NOW));
-
-const bookedByFamily = (past) => sql`${sessions.id} = any(array(
-  select ${bookings.sessionId} from ${bookings}
-  where ${inFamily(bookings.personRef, USER)} and ${bookings.clubId} = ${CLUB} and ${isLive(NOW)}
-    and ${bookings.startsAt} ${past ? sql`< ${NOW}` : sql`>= ${earliestStart(CLUB, NOW)}`}))`;
-
-function listQuery(db, { past, category, mine, coaching, goingAhead, after }) {
-  const paging = past ? latestFirst : soonestFirst;
-  const places = placesOf(db);
+/** The filters as a condition. `keys` are the columns, of sessions or of bookings, whose index is to be walked. */
+function fitting(keys, { past, category, coaching, goingAhead, after }) {
   const conditions = [
-    eq(sessions.clubId, CLUB),
-    past ? isPast : isUpcoming(CLUB, NOW),
+    past ? lt(keys.startsAt, NOW) : gte(keys.startsAt, earliestStart(CLUB, NOW)),
+    (past ? lte : gt)(sessions.endsAt, NOW),
     category && eq(sessions.category, sql.placeholder('category')),
-    mine && bookedByFamily(past),
     coaching && eq(sessions.coachId, USER),
     goingAhead && sql`${sessions.status} <> 'cancelled'`,
-    after && paging.beyond([sql.placeholder('startsAt'), sql.placeholder('id')]),
+    after && pagedBy(keys, { descending: past }).beyond([sql.placeholder('startsAt'), sql.placeholder('id')]),
   ];
+  return and(...conditions.filter(Boolean));
+}
+
+function bookedByFamily(filters) {
+  const keys = { startsAt: bookings.startsAt, id: bookings.sessionId };
+  const ids = firstOfFamily(bookings.sessionId, {
+    userId: USER,
+    clubId: CLUB,
+    where: and(isLive(NOW), fitting(keys, filters)),
+    order: pagedBy(keys, { descending: filters.past }).order,
+    limit: ROWS,
+  });
+  return sql`${sessions.id} = any(${ids})`;
+}
+
+// As a subquery, the limit is hidden from the planner, which then settles on one plan and keeps it.
+function listQuery(db, filters) {
+  const paging = filters.past ? latestFirst : soonestFirst;
+  const places = placesOf(db);
   return db
     .select({ ...listed, placesLeft: places.placesLeft, familyStatus: places.familyStatus })
     .from(sessions)
     .crossJoinLateral(places)
-    .where(and(...conditions.filter(Boolean)))
+    .where(and(eq(sessions.clubId, CLUB), filters.mine ? bookedByFamily(filters) : fitting(KEYS, filters)))
     .orderBy(...paging.order)
-    .limit(sql`(select ${sql.placeholder('limit')}::int + 1)`);
+    .limit(sql`(select ${ROWS})`);
 }
 
 const statements = new Map();
@@ -120,7 +131,7 @@ const categories = prepared(
       select ends_at > ${NOW} from sessions where club_id = ${CLUB} and category <= name
       order by category desc, starts_at desc limit 1
     ) as upcoming
-    from found where name is not null offset 1 limit ${sql.placeholder('limit')}::int + 1`,
+    from found where name is not null offset 1 limit ${ROWS}`,
 );
 
 /** The categories that the club has used, as `{ name, upcoming }`. */

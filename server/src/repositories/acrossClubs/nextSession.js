@@ -1,8 +1,16 @@
 import { sql } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings.js';
 import { sessions } from '../../db/schema/sessions.js';
-import { inFamily } from '../family.js';
-import { isLive } from '../places.js';
+import { firstOfFamily, isLive } from '../places.js';
+
+const nextPlaces = (userId, clubId, now) =>
+  firstOfFamily(bookings.sessionId, {
+    userId,
+    clubId,
+    where: sql`${bookings.startsAt} > ${now} and ${isLive(now)} and ${bookings.status} <> 'waitlisted'`,
+    order: [bookings.startsAt],
+    limit: 1,
+  });
 
 /** For the picker: the next session in a club that a user coaches, or that their family has a place on. */
 export const nextSessionOf = (userId, clubId, now) => sql`(
@@ -13,9 +21,6 @@ export const nextSessionOf = (userId, clubId, now) => sql`(
       where coach_id = ${userId} and club_id = ${clubId} and starts_at > ${now} and status <> 'cancelled'
       order by starts_at limit 1)
     union all
-    (select session_id, false from ${bookings}
-      where ${inFamily(bookings.personRef, userId)} and club_id = ${clubId} and starts_at > ${now}
-        and ${isLive(now)} and status <> 'waitlisted'
-      order by starts_at limit 1)
+    select unnest(${nextPlaces(userId, clubId, now)}), false
   ) soonest join ${sessions} using (id)
   order by starts_at, duty desc limit 1)`;
