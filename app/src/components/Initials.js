@@ -26,7 +26,8 @@ export function Initials({ name, id, size = 40, round, gold, style }) {
         variant="title"
         colour={gold ? 'navy' : 'onNavy'}
         allowFontScaling={false}
-        style={{ fontSize: Math.round(size * 0.37), lineHeight: size }}
+        numberOfLines={1}
+        style={{ fontSize: Math.round(size * 0.37), lineHeight: size / 2, maxWidth: size * 2 }}
       >
         {initialsOf(name)}
       </Text>

@@ -9,7 +9,8 @@ import { Text } from './Text';
  * tone's colour, or navy. `label` names the group for a screen reader.
  */
 export function Segmented({ label, options, value, onChange, disabled, style }) {
-  const share = { minWidth: `${Math.floor(99 / options.length)}%` };
+  // Nearly even, with enough slack for one long label to fit on the smallest phone.
+  const share = { minWidth: `${Math.floor(84 / options.length)}%` };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, disabled && styles.off, style]}>
       {options.map((option) => {

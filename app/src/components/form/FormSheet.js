@@ -6,6 +6,7 @@ import { Form, SubmitButton } from './Form';
 /**
  * A Sheet that holds a short `form` from useForm, over a button with `saveLabel`, red when `danger`.
  * It asks before it drops what was typed. Once closed, the form is back at its defaults.
+ * To edit one thing after another, mount the part that calls useForm afresh for each.
  */
 export function FormSheet({ form, saveLabel, danger, onClose, children, ...sheet }) {
   const confirm = useConfirm();
