@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './test/browser/support/chromium.js';
 
 export default defineConfig({
-  globalSetup: './test/browser/support/buildFirst.js',
+  globalSetup: './test/browser/support/beforeRun.js',
   outputDir: '.tmp/browser',
   reporter: 'list',
   fullyParallel: true,

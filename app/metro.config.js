@@ -22,9 +22,6 @@ for (const service of standIns) {
 const ZOD_LOCALES = path.join(ROOT, 'node_modules', 'zod', 'v4', 'locales', 'index.');
 
 function resolveRequest(context, name, platform) {
-  if (standIns.length > 0 && !context.dev) {
-    throw new Error('A release build cannot hold stand-ins. Unset APP_STANDINS.');
-  }
   const from = FROM_ROOT.test(name)
     ? { ...context, originModulePath: path.join(ROOT, 'package.json') }
     : context;
@@ -42,6 +39,13 @@ function resolveRequest(context, name, platform) {
   return found;
 }
 
+function checkRelease(platform) {
+  if (standIns.length > 0) throw new Error('A release build cannot hold stand-ins. Unset APP_STANDINS.');
+  if (platform !== 'web' && !process.env.EXPO_PUBLIC_SERVER_URL) {
+    console.warn(`EXPO_PUBLIC_SERVER_URL is not set, so this ${platform} bundle can reach only npm run dev.`);
+  }
+}
+
 makeIconFont();
 
 const config = getDefaultConfig(__dirname);
@@ -50,6 +54,13 @@ config.watchFolders = [RULES, path.join(ROOT, 'node_modules')];
 if (standIns.length > 0) config.watchFolders.push(DEV);
 config.resolver.nodeModulesPaths = [path.join(__dirname, 'node_modules')];
 config.resolver.resolveRequest = resolveRequest;
+
+// Metro asks for these as it starts each bundle, which is the first moment that a release can be told.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = (entries, bundle, ...rest) => {
+  if (!bundle.dev) checkRelease(bundle.platform);
+  return getTransformOptions(entries, bundle, ...rest);
+};
 
 // Metro writes these values into the files it caches.
 config.cacheVersion = JSON.stringify(

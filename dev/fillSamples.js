@@ -9,11 +9,7 @@ export const SAMPLE_ENV = {
   PLATFORM_FEE_FLAT: '35',
 };
 
-/**
- * Fills a server, `{ url, clock, mailbox, sweep }`, through its API. Each file in samples/ runs after those
- * that its `after` names. It is handed all that is made so far, and what it gives is added to that.
- */
-export async function fillSamples(server) {
+export function noSamplesYet(server) {
   /** Does some work as if it were this long ago, as in `ago({ days: 3 }, work)`. */
   async function ago(duration, work) {
     server.clock.set(sub(new Date(), duration));
@@ -24,7 +20,15 @@ export async function fillSamples(server) {
     }
   }
 
-  const samples = { server, ago };
+  return { server, ago };
+}
+
+/**
+ * Fills a server, `{ url, clock, mailbox, sweep }`, through its API. Each file in samples/ runs after those
+ * that its `after` names. It is handed all that is made so far, and what it gives is added to that.
+ */
+export async function fillSamples(server) {
+  const samples = noSamplesYet(server);
   const started = new Set();
 
   async function fill(area) {

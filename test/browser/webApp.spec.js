@@ -7,11 +7,14 @@ import { writeServiceWorker } from '../../scripts/serviceWorker.js';
 import { addSession, signUp, startClub } from '../support/people.js';
 import { test as base, expect } from './fixtures.js';
 
+const SERVER_DOWN = /net::ERR_CONNECTION_|status of 503/;
+
 const test = base.extend({
   serviceWorkers: 'allow',
 
   /** `deploy(change)` restarts the server on a copy of the build, after `change(folder)`. */
-  deploy: async ({ server }, use, testInfo) => {
+  deploy: async ({ server, expectInConsole }, use, testInfo) => {
+    expectInConsole(SERVER_DOWN);
     const folder = testInfo.outputPath('release');
     await use(async (change) => {
       cpSync(BUILT_APP, folder, { recursive: true });
@@ -62,7 +65,13 @@ test('Chromium finds the web app fit to install', async ({ page, context }) => {
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
 });
 
-test('after one visit, the app opens with no network and no server', async ({ page, context, server }) => {
+test('after one visit, the app opens with no network and no server', async ({
+  page,
+  context,
+  server,
+  expectInConsole,
+}) => {
+  expectInConsole(SERVER_DOWN);
   await page.goto('/');
   await installed(page);
   await context.setOffline(true);

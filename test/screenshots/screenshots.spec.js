@@ -27,7 +27,12 @@ function camera(folder) {
   };
 }
 
-for (const screen of await listScreens()) {
+const screens = await listScreens();
+
+// A screen loads, fails and goes offline in the same way whichever entry led to it.
+const isFirstOfItsRoute = (screen) => screen === screens.find(({ route }) => route === screen.route);
+
+for (const screen of screens) {
   test(screen.title, async ({ show, openAs, expectInConsole, page: blankPage }) => {
     const folder = join(ROOT, '.tmp', 'screenshots', screen.title);
     rmSync(folder, { recursive: true, force: true });
@@ -37,19 +42,21 @@ for (const screen of await listScreens()) {
     await atFullLength(page, 'ready');
     await atEachWidth(page, 'ready');
 
-    await page.context().setOffline(true);
-    await atEachWidth(page, 'offline');
-    await page.context().setOffline(false);
-    await page
-      .getByText(/^Offline –/)
-      .first()
-      .waitFor({ state: 'detached' });
+    if (!screen.route || isFirstOfItsRoute(screen)) {
+      await page.context().setOffline(true);
+      await atEachWidth(page, 'offline');
+      await page.context().setOffline(false);
+      await page
+        .getByText(/^Offline –/)
+        .first()
+        .waitFor({ state: 'detached' });
+    }
 
     await doubleText(page);
     await atFullLength(page, 'large-text');
     await atEachWidth(page, 'large-text');
 
-    if (!screen.hasSteps && (await readsData(page))) {
+    if (isFirstOfItsRoute(screen) && !screen.hasSteps && (await readsData(page))) {
       expectInConsole(/status of 500/);
       const firstVisit = await openAs(person, null);
       const held = await holdData(firstVisit);

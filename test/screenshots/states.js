@@ -39,7 +39,7 @@ export const doubleText = (page) =>
     function enlarge() {
       const texts = [
         ...document.querySelectorAll(
-          ':is([dir=auto], input, textarea):not([aria-hidden=true], [data-doubled])',
+          ':is([dir=auto], input, textarea):not([aria-hidden=true], [aria-hidden=true] *, [data-doubled])',
         ),
       ];
       for (const text of texts) {

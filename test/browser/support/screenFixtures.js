@@ -1,5 +1,6 @@
-import { fillSamples, SAMPLE_ENV } from '../../../dev/fillSamples.js';
+import { SAMPLE_ENV } from '../../../dev/fillSamples.js';
 import { test as base, expect } from '../fixtures.js';
+import { sampleDatabaseFor, samplesFor } from './keptSamples.js';
 import { handsOn } from './hands.js';
 
 /** Waits until the page has stopped moving: two looks at it, some frames apart, find everything in place. */
@@ -27,9 +28,12 @@ export async function resize(page, width, height = HEIGHTS[width]) {
 }
 
 export const test = base.extend({
-  serverEnv: [SAMPLE_ENV, { option: true, scope: 'worker' }],
+  serverEnv: [({}, use, worker) => use({ ...SAMPLE_ENV, ...sampleDatabaseFor(worker) }), { scope: 'worker' }],
 
-  samples: [async ({ server }, use) => use(await fillSamples(server)), { scope: 'worker', timeout: 180_000 }],
+  samples: [
+    async ({ server }, use, worker) => use(await samplesFor(worker, server)),
+    { scope: 'worker', timeout: 180_000 },
+  ],
 
   /** `show(screen)` gives a page on which an entry of test/screens has drawn, and who is looking at what. */
   show: ({ samples, openAs, expectInConsole }, use) =>
