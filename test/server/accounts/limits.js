@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { codesFromNetwork, passwordsFromNetwork } from '../../../server/src/services/accounts/limits.js';
+import { boundedQueue } from '../../../server/src/services/accounts/passwordHashes.js';
 import { limitGuesses, rateLimit, spend } from '../../../server/src/services/rateLimits.js';
 import { clientFor } from '../../support/client.js';
 import { newAddress, signInAgain, signUp } from '../../support/people.js';
@@ -93,6 +94,13 @@ export default function limits(server) {
   test("two hundred people sign up at once from one hall's Wi-Fi", async () => {
     const people = await atOnce(200, () => signUp(server));
     assert.equal(new Set(people.map(({ id }) => id)).size, 200);
+  });
+
+  test('a full queue of hashes refuses more, and takes them again once it has room', async () => {
+    const inTurn = boundedQueue({ atOnce: 2, mostWaiting: 3 });
+    const ask = () => inTurn(async () => ({ status: 200 })).catch((refusal) => refusal);
+    assert.deepEqual(tally(await atOnce(8, ask)), { 200: 5, 429: 3 });
+    assert.equal((await ask()).status, 200);
   });
 
   test('a network that floods is stopped, and a restart forgets nothing', async () => {

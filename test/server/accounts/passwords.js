@@ -116,6 +116,16 @@ export default function passwords(server) {
     assert.equal((await signInAgain({ ...person, password: NEW_PASSWORD })).id, person.id);
   });
 
+  test('of two devices that change the password at once, one succeeds and stays signed in', async () => {
+    const person = await signUp(server);
+    const devices = [person, await signInAgain(person)];
+    const change = { currentPassword: person.password, newPassword: NEW_PASSWORD };
+    const replies = await Promise.all(devices.map(({ send }) => send('POST', '/me/password', change)));
+    const winners = devices.filter((device, index) => replies[index].status === 204);
+    assert.equal(winners.length, 1);
+    assert.ok(await tokenWorks(server, winners[0]));
+  });
+
   test('a wrong password on a signed-in call is an error at its field, not a sign-out', async () => {
     const person = await signUp(server);
     const at = (field) => ({ status: 400, fields: { [field]: "That isn't your password" } });

@@ -3,20 +3,25 @@ import pLimit from 'p-limit';
 import { invalid, tooOften } from '../../refusals.js';
 import { isCommonPassword } from './commonPasswords.js';
 
-// Hashes run on Node's four worker threads. Half are left for files, name look-ups and compression.
-const AT_ONCE = 2;
-// About as many as can be hashed before the app stops waiting.
-const MOST_WAITING = 600;
 const RETRY_SECONDS = 10;
 
-const queue = pLimit(AT_ONCE);
-
-function inTurn(work) {
-  if (queue.pendingCount >= MOST_WAITING) {
-    throw tooOften('A lot of people are signing in just now. Try again in a moment', RETRY_SECONDS);
-  }
-  return queue(work);
+/** Gives a function that does work in its turn, or refuses at once when the queue is full. */
+export function boundedQueue({ atOnce, mostWaiting }) {
+  const queue = pLimit(atOnce);
+  return async (work) => {
+    if (queue.activeCount + queue.pendingCount >= atOnce + mostWaiting) {
+      throw tooOften('A lot of people are signing in just now. Try again in a moment', RETRY_SECONDS);
+    }
+    return queue(work);
+  };
 }
+
+const inTurn = boundedQueue({
+  // Hashes run on Node's four worker threads. Half are left for files, name look-ups and compression.
+  atOnce: 2,
+  // About as many as can be hashed before the app stops waiting.
+  mostWaiting: 600,
+});
 
 // Keyboards differ in how they encode an accent.
 const normalised = (password) => password.normalize('NFKC');

@@ -20,6 +20,8 @@ import { endSignIns, startSignIn } from './signIns.js';
 
 const wrongDetails = () => new Refusal(401, 'wrong_details', "That e-mail address or password isn't right");
 
+const wrongPassword = (field) => invalid({ [field]: "That isn't your password" });
+
 const guessesAt = (email, network) => [
   passwordsForAddress(email),
   passwordsForAddressFromNetwork(email, network),
@@ -32,22 +34,26 @@ const unlock = (steps, which, password, allowances) =>
     return (await isPasswordOf(account, password)) ? account : undefined;
   });
 
+/** Locks an account that `unlock` gave. False if its password was replaced while it was being checked. */
+async function holdPassword(call, { user, passwordHash }) {
+  return (await lockAccount(call, user))?.passwordHash === passwordHash;
+}
+
 export async function signInByPassword(steps, { email, password, deviceName, network }) {
   const allowances = [passwordsFromNetwork(network), ...guessesAt(email, network)];
   const checked = await unlock(steps, { email }, password, allowances);
   if (!checked) throw wrongDetails();
   return steps.transaction(async (call) => {
-    // The password may have been reset while it was being checked.
-    const account = await lockAccount(call, { email });
-    if (account?.passwordHash !== checked.passwordHash) throw wrongDetails();
-    return startSignIn(call, account.user, deviceName);
+    if (!(await holdPassword(call, checked))) throw wrongDetails();
+    return startSignIn(call, checked.user, deviceName);
   });
 }
 
 /** For a signed-in call that asks for the password again. A wrong one is bad input: a 401 would sign them out. */
 export async function demandPassword(steps, password, field = 'password') {
   const account = await unlock(steps, { id: steps.user.id }, password, [passwordsFromSignIn(steps.signInId)]);
-  if (!account) throw invalid({ [field]: "That isn't your password" });
+  if (!account) throw wrongPassword(field);
+  return account;
 }
 
 /** Ends everything that someone who knew the old password could have set up. */
@@ -59,9 +65,12 @@ async function replacePassword(call, userId, passwordHash) {
 }
 
 export async function replaceOwnPassword(steps, { currentPassword, newPassword }) {
-  await demandPassword(steps, currentPassword, 'currentPassword');
+  const checked = await demandPassword(steps, currentPassword, 'currentPassword');
   const passwordHash = await hashNewPassword(newPassword, 'newPassword');
-  await steps.transaction((call) => replacePassword(call, call.user.id, passwordHash));
+  await steps.transaction(async (call) => {
+    if (!(await holdPassword(call, checked))) throw wrongPassword('currentPassword');
+    await replacePassword(call, call.user.id, passwordHash);
+  });
 }
 
 /** Answers, counts and later refuses in the same way whether or not the address has an account. */
