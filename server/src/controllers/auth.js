@@ -10,6 +10,7 @@ import {
 import { withNetwork } from '../http/network.js';
 import { clearRefreshCookie, readRefreshCookie, setRefreshCookie } from '../http/refreshCookie.js';
 import { resetByCode, sendResetCode, signInByPassword } from '../services/accounts/passwords.js';
+import { queueAtDoor } from '../services/accounts/queues.js';
 import { register, resendVerification, verifyAddress } from '../services/accounts/registration.js';
 import { endSignIns, renewSignIn, SIGN_IN_LASTS } from '../services/accounts/signIns.js';
 import { grant, user } from './replies/accounts.js';
@@ -27,7 +28,7 @@ const wayIn = (details, signIn) => ({
   steps: true,
   body: details.extend(signingInDevice.shape),
   reply: grant,
-  handle: orAsCookie(withNetwork(signIn)),
+  handle: orAsCookie(withNetwork((steps, sent) => queueAtDoor(() => signIn(steps, sent)))),
 });
 
 export default [

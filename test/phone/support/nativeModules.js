@@ -35,6 +35,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
 jest.mock('expo-crypto', () => require('node:crypto'));
 
 jest.mock('expo-constants', () => ({
