@@ -1,4 +1,5 @@
 import { eraseAccount, setName } from '../../repositories/accounts.js';
+import { blankMentionsOf } from '../../repositories/acrossClubs/mentions.js';
 import { readPersonalData } from '../../repositories/acrossClubs/personalData.js';
 import { deleteMailTo } from '../../repositories/outbox.js';
 import { leaveEveryClub } from '../leaving.js';
@@ -23,6 +24,7 @@ export async function closeAccount(steps, { password }) {
     await endSignIns(call, id);
     // An address that was never verified may be someone else's, and so may its mail.
     if (verified) await deleteMailTo(call, email);
+    await blankMentionsOf(call, id);
     await eraseAccount(call, id);
   });
 }
