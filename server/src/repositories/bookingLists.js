@@ -10,7 +10,7 @@ import { earliestStart, firstOfFamily, isLive, onceLapsed } from './places.js';
 
 const NOW = sql.placeholder('now');
 
-const keys = { startsAt: bookings.startsAt, id: bookings.id };
+const keys = { startsAt: bookings.startsAt, sessionId: bookings.sessionId, id: bookings.id };
 const soonestFirst = pagedBy(keys);
 const latestFirst = pagedBy(keys, { descending: true });
 const byTurn = pagedBy({ turn: bookings.turn });
