@@ -289,7 +289,7 @@ CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id","created_at","
 CREATE INDEX "sign_ins_last_use" ON "sign_ins" USING btree ("last_used_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_once" ON "bookings" USING btree ("session_id","person_ref") WHERE "bookings"."status" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "bookings_by_turn" ON "bookings" USING btree ("session_id","turn");--> statement-breakpoint
-CREATE INDEX "bookings_by_person" ON "bookings" USING btree ("person_ref","club_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_person" ON "bookings" USING btree ("person_ref","club_id","starts_at","session_id","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_booker" ON "bookings" USING btree ("booked_by");--> statement-breakpoint
 CREATE INDEX "bookings_held" ON "bookings" USING btree ("held_until") WHERE "bookings"."held_until" is not null;--> statement-breakpoint
 CREATE INDEX "threads_by_subject" ON "threads" USING btree ("subject_id");--> statement-breakpoint

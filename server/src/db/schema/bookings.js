@@ -31,7 +31,7 @@ export const bookings = clubTable(
       .on(t.sessionId, t.personRef)
       .where(sql`${t.status} <> 'cancelled'`),
     index('bookings_by_turn').on(t.sessionId, t.turn),
-    index('bookings_by_person').on(t.personRef, t.clubId, t.startsAt, t.id),
+    index('bookings_by_person').on(t.personRef, t.clubId, t.startsAt, t.sessionId, t.id),
     index('bookings_by_booker').on(t.bookedBy),
     index('bookings_held')
       .on(t.heldUntil)
