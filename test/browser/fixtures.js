@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { collectComplaints } from '../support/complaints.js';
-import { startServer } from '../support/server.js';
+import { startServerWithGateway } from '../support/notifications.js';
 
 export { expect };
 
@@ -31,7 +31,7 @@ export const test = base.extend({
 
   server: [
     async ({ serverEnv }, use) => {
-      const server = await startServer({ env: serverEnv });
+      const server = await startServerWithGateway({ env: serverEnv });
       await use(server);
       await server.stop();
     },

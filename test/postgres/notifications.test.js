@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { wakeSweep } from '../../server/src/services/live.js';
+import { book, editSession } from '../support/bookings.js';
 import { eventually } from '../support/eventually.js';
 import { addPhone, bookedMember, startServerWithGateway } from '../support/notifications.js';
 import { addSession, enrol, signUp, startClub } from '../support/people.js';
@@ -21,10 +22,8 @@ test('with two server processes, each reminder is sent once', async (t) => {
   const startsAt = server.clock.after({ hours: 2 });
   const sessions = await times(10, () => addSession(club, { startsAt }));
 
-  for (const { id } of sessions) {
-    await Promise.all(
-      members.map((member) => member.post(`/sessions/${id}/bookings`, { personRef: member.id })),
-    );
+  for (const session of sessions) {
+    await Promise.all(members.map((member) => book(member, session)));
     // Both processes hear this at the same moment.
     await server.transaction((call) => wakeSweep(call, 'reminders'));
   }
@@ -43,13 +42,13 @@ test('with two server processes, each reminder is sent once', async (t) => {
 });
 
 test('a push that a killed process had taken is sent by another', async () => {
-  const { member, edit } = await bookedMember(club);
+  const { member, session } = await bookedMember(club);
   const { token } = await addPhone(member);
   gateway.setState('hanging');
   const doomed = await startServerProcess(server.env);
   await server.restart({
     async meanwhile() {
-      await edit({ venue: 'Sports hall' }, club.founder.via(doomed));
+      await editSession(club.founder.via(doomed), session, { venue: 'Sports hall' });
       await gateway.nextUnanswered();
       await doomed.kill();
       gateway.setState('up');

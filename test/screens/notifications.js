@@ -4,6 +4,7 @@ const settings = { route: 'NotificationSettings', at: '/account/notifications' }
 
 export default [
   { ...settings, name: 'e-mail instead', who: 'tom', shows: 'You get e-mails instead' },
+  { ...settings, name: 'pushes to another device', who: 'priya', shows: 'your other device' },
   {
     ...settings,
     name: 'unsubscribed and all off',

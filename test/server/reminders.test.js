@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { formatTime } from '#rules/dates.js';
 import { earlier, later } from '../../server/src/moments.js';
+import { book, cancelBooking } from '../support/bookings.js';
 import { addPhone, bookedMember, startServerWithGateway } from '../support/notifications.js';
 import { addDependant, addSession, enrol, signInAgain, signUp, startClub } from '../support/people.js';
 
@@ -15,8 +16,6 @@ const pushed = ({ token }) => gateway.sentTo(token).filter(({ message }) => mess
 const counts = (...phones) => phones.map((phone) => pushed(phone).length);
 const mailed = ({ email }) =>
   mailbox.sentTo(email).filter(({ subject }) => subject.includes('Reminder')).length;
-const book = (person, session, { id } = person) =>
-  person.post(`/sessions/${session.id}/bookings`, { personRef: id });
 const hoursLater = ({ startsAt, endsAt }, hours) => ({
   startsAt: later(startsAt, { hours }),
   endsAt: later(endsAt, { hours }),
@@ -102,7 +101,7 @@ for (const [meanwhile, expected, act] of [
   ['nothing has changed', 1, () => {}],
   ['the session has started', 0, ({ session }) => server.clock.set(session.startsAt)],
   ['the session has moved', 0, ({ session, edit }) => edit(hoursLater(session, 30))],
-  ['the booking is cancelled', 0, ({ member, booking }) => member.delete(`/bookings/${booking.id}`)],
+  ['the booking is cancelled', 0, ({ member, booking }) => cancelBooking(member, booking)],
 ]) {
   test(`a reminder that waited for the gateway is ${expected ? 'sent' : 'dropped'} if ${meanwhile}`, async () => {
     const booked = await bookedMember(club);

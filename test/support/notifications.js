@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { book, editSession } from './bookings.js';
 import { startGateway } from './gateway.js';
 import { addSession, enrol } from './people.js';
 import { startServer } from './server.js';
@@ -22,10 +23,7 @@ export async function addPhone(person, { pushToken: token = randomUUID(), ...det
 export async function bookedMember(club, details) {
   const member = await enrol(club);
   const session = await addSession(club, details);
-  const booking = await member.post(`/sessions/${session.id}/bookings`, { personRef: member.id });
-  async function edit(changes, editor = club.founder) {
-    const { updatedAt } = await editor.get(`/sessions/${session.id}`);
-    return editor.patch(`/sessions/${session.id}`, { updatedAt, ...changes });
-  }
+  const booking = await book(member, session);
+  const edit = (changes) => editSession(club.founder, session, changes);
   return { member, session, booking, edit };
 }

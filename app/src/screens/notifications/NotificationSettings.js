@@ -22,7 +22,7 @@ const TOPICS = {
   changes: {
     icon: 'calendar-alert',
     label: 'Booking changes',
-    says: 'A new time or venue, a cancellation, a place from the waitlist',
+    says: 'New times and venues, cancellations, waitlist places',
   },
 };
 
@@ -45,7 +45,7 @@ function Switches({ saved, permission }) {
         <SwitchRow
           icon="bell-off-outline"
           label="Turn everything off"
-          says="Your choices below are kept for later"
+          says="Keeps your choices for later"
           value={device.allOff}
           onChange={(allOff) => change({ allOff })}
           needsNetwork
