@@ -32,6 +32,8 @@ export function createCaches(userId) {
       byClub.get(clubId).close();
       byClub.delete(clubId);
     }
+    // The agenda is the account's, but holds sessions of every club.
+    if (keys.some(isOther)) account.client.resetQueries({ queryKey: ['/agenda'] });
     await Promise.all(keys.filter(isOther).map(removeStored));
   }
 

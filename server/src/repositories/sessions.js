@@ -34,16 +34,18 @@ export async function lockSession(call, id) {
   return session;
 }
 
-/** The ids of the sessions that follow this one in its weekly repeat, and are still to come. */
-export async function laterRepeatIds({ db, now }, { id, repeatId, startsAt }) {
+/** The sessions that follow this one in its weekly repeat, and are still to come. */
+export async function listLaterRepeats({ db, now }, { id, repeatId, startsAt }) {
   if (!repeatId) return [];
   const later = and(ne(sessions.id, id), gte(sessions.startsAt, startsAt), gt(sessions.startsAt, now));
-  const rows = await db
-    .select({ id: sessions.id })
+  return db
+    .select()
     .from(sessions)
     .where(and(eq(sessions.repeatId, repeatId), later));
-  return rows.map((row) => row.id);
 }
+
+export const laterRepeatIds = async (call, session) =>
+  (await listLaterRepeats(call, session)).map(({ id }) => id);
 
 export function insertSessions({ db, clubId, now }, rows) {
   return db

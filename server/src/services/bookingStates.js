@@ -11,7 +11,7 @@ const NOTICE_OF_REASON = { by_club: 'booking.cancelled', hold_lapsed: 'booking.l
 
 export const idsOf = (rows) => rows.map(({ id }) => id);
 
-export const tellOfSessions = (call) => tellClub(call, ['sessions', 'bookings']);
+export const tellOfSessions = (call) => tellClub(call, ['sessions', 'bookings', 'agenda']);
 
 /** Sends one notice about each session to the families of its bookings. */
 export async function notifyFamilies(call, kind, bookings) {

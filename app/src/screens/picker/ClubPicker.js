@@ -4,6 +4,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useClubs } from '../../context/ClubContext';
 import { useOpen } from '../../navigation/useOpen';
+import { AgendaRow } from './AgendaRow';
 import { ClubRow } from './ClubRow';
 import { InvitationRow } from './InvitationRow';
 import { PickerIntro } from './PickerIntro';
@@ -27,6 +28,7 @@ export function ClubPicker() {
                 {clubs.map((club) => (
                   <ClubRow key={club.id} club={club} onPress={() => open('Club', { clubId: club.id })} />
                 ))}
+                <AgendaRow open={open} />
               </Card>
             )}
             {invitations.length > 0 && (

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useClub, useClubs } from '../../context/ClubContext';
 import { useOpen } from '../../navigation/useOpen';
 import { colours, space } from '../../theme';
+import { AgendaRow } from './AgendaRow';
 import { ClubRow } from './ClubRow';
 import { InvitationRow } from './InvitationRow';
 import { useWarmClubs } from './useWarmClubs';
@@ -66,6 +67,7 @@ export function ClubPickerSheet({ onClose }) {
           onPress={() => switchTo(club.id)}
         />
       ))}
+      <AgendaRow open={stack} />
       {invitations.length > 0 && (
         <Text heading aria-level={3} variant="band" style={styles.band}>
           Invitations

@@ -4,6 +4,7 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
+import { ClashWarning } from '../agenda/ClashWarning';
 import { AttendeeChoice } from './detail/AttendeeChoice';
 import { BookBar } from './detail/BookBar';
 import { Confirmation } from './detail/Confirmation';
@@ -38,6 +39,7 @@ function SessionPage({ navigation, session, onRefresh }) {
     >
       <SessionNotice session={session} now={now} />
       <FamilyBookings session={session} now={now} />
+      {draft.candidates.length > 0 && <ClashWarning sessionId={session.id} everyWeek={draft.everyWeek} />}
       <AttendeeChoice session={session} draft={draft} />
       <SessionFacts session={session} now={now} />
       <OrganiserTools session={session} now={now} />

@@ -41,6 +41,7 @@ export const LEFT_OUT = {
   credentials: 'A secret',
   codes: 'A secret',
   access_tokens: 'A secret',
+  calendar_feeds: 'A secret',
   idempotency_keys: 'Sealed copies of replies, kept for a day',
   outbox: 'Notices on their way to the person',
   reminders: 'Marks that stop a reminder from being sent twice',

@@ -5,6 +5,7 @@ import {
   setPasswordHash,
   setVerifiedAddress,
 } from '../../repositories/accounts.js';
+import { deleteFeedOf } from '../../repositories/calendarFeeds.js';
 import { deleteCodesOf } from '../../repositories/codes.js';
 import { limitGuesses, restoreAllowances, spend } from '../rateLimits.js';
 import { allowMailTo, checkCode, mailCode, makeCode, redeemCode } from './codes.js';
@@ -56,7 +57,7 @@ export async function demandPassword(steps, password, field = 'password') {
   return account;
 }
 
-/** Ends everything that someone who knew the old password could have set up. */
+/** Ends the sign-ins and codes of anyone who knew the old password. */
 async function replacePassword(call, userId, passwordHash) {
   await lockAccount(call, { id: userId });
   await setPasswordHash(call, userId, passwordHash);
@@ -89,6 +90,7 @@ export async function resetByCode(steps, { email, code, password, deviceName, ne
   const passwordHash = await hashNewPassword(password);
   return redeemCode(steps, attempt, async (call, { userId }) => {
     await replacePassword(call, userId, passwordHash);
+    await deleteFeedOf(call, userId);
     await setVerifiedAddress(call, userId, email);
     await restoreAllowances(call, guessesAt(email, network));
     const { user } = await findAccount(call, { id: userId });

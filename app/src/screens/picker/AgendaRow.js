@@ -1,0 +1,13 @@
+import { Row } from '../../components/Row';
+
+export function AgendaRow({ open }) {
+  return (
+    <Row
+      icon="calendar-multiple"
+      tone="gold"
+      title="All my clubs"
+      subtitle="Every booking and duty in one list"
+      onPress={() => open('Agenda')}
+    />
+  );
+}
