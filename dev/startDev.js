@@ -44,7 +44,8 @@ export async function startDev({ port, folder, webAppDir, fresh, withSamples }) 
     SMTP_URL: mailbox.url,
     PUSH_GATEWAY_URL: gateway.url,
     WEB_APP_DIR: webAppDir,
-    LOG_LEVEL: 'warn',
+    // Mail about the sample clubs' past is too old to send, and the server would warn of each.
+    LOG_LEVEL: 'error',
   });
   const { url, sweep, stop } = await startHatstand({ settings, clock });
 

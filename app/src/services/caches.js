@@ -5,6 +5,12 @@ import { createCache } from './cache';
 const ROOM_IN_ALL = 3_500_000;
 const ROOM_FOR_ONE = 1_000_000;
 
+/** Removes stored lists, everyone's unless a prefix says whose. The device's own data stays. */
+export async function removeStoredCaches(prefix = storageKey()) {
+  const keys = await keysUnder(prefix);
+  await Promise.all(keys.filter((key) => key.endsWith('.cache')).map(removeStored));
+}
+
 /** One person's caches: one for what belongs to their account, and one for each club. */
 export function createCaches(userId) {
   const clubsPrefix = storageKey(userId, 'club');
@@ -57,8 +63,7 @@ export function createCaches(userId) {
     async wipe() {
       wiped = true;
       everyCache().forEach((cache) => cache.close());
-      const keys = await keysUnder(storageKey(userId));
-      await Promise.all(keys.filter((key) => key.endsWith('.cache')).map(removeStored));
+      await removeStoredCaches(storageKey(userId));
     },
   };
 }
