@@ -20,7 +20,7 @@ export function ClashWarning({ sessionId, everyWeek }) {
   if (clashes.length === 0) return null;
 
   return (
-    <Banner tone="waiting" title="This clashes with something else you have on">
+    <Banner tone="waiting" title="This clashes with your other plans">
       {clashes.slice(0, MOST_SHOWN).map((clash) => (
         <Text key={clash.sessionId}>{describe(clash)}</Text>
       ))}
