@@ -1,6 +1,6 @@
 import { linkButton, paragraph, postButton, sheet } from './layout.js';
 
-const STILL_SENT = 'Codes, invitations, receipts and changes to your role or account still come by e-mail.';
+const STILL_SENT = 'Codes, invitations, receipts and notices about your account still come by e-mail.';
 
 const toSettings = linkButton('Open Notification Settings', '/account/notifications');
 
