@@ -4,6 +4,7 @@ import { bookings } from '../db/schema/bookings.js';
 import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
 import { inFamily } from './family.js';
+import { asJson, jsonFields } from './json.js';
 import { pagedBy } from './paging.js';
 import { earliestStart, firstOfFamily, isLive, placesLeft } from './places.js';
 
@@ -63,7 +64,7 @@ function listQuery(db, filters) {
   const paging = filters.past ? latestFirst : soonestFirst;
   const places = placesOf(db);
   return db
-    .select({ ...listed, placesLeft: places.placesLeft, familyStatus: places.familyStatus })
+    .select(jsonFields({ ...listed, placesLeft: places.placesLeft, familyStatus: places.familyStatus }))
     .from(sessions)
     .crossJoinLateral(places)
     .where(and(eq(sessions.clubId, CLUB), filters.mine ? bookedByFamily(filters) : fitting(KEYS, filters)))
@@ -79,7 +80,7 @@ function statementFor(filters) {
   if (!statements.has(name))
     statements.set(
       name,
-      prepared(name, (db) => listQuery(db, filters)),
+      prepared(name, (db) => asJson(listQuery(db, filters))),
     );
   return statements.get(name);
 }
@@ -89,7 +90,8 @@ export async function listSessions({ db, clubId, user, now }, { limit, ...filter
   const paging = past ? latestFirst : soonestFirst;
   const [startsAt, id] = after ? paging.read(after) : [];
   const values = { clubId, userId: user.id, now, category, startsAt, id, limit };
-  return paging.page(await statementFor(filters)(db, values), limit);
+  const [{ rows }] = await statementFor(filters)(db, values);
+  return paging.page(rows, limit);
 }
 
 const inFull = prepared('session_in_full', (db) => {

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings.js';
 import { sessions } from '../../db/schema/sessions.js';
+import { isoText } from '../json.js';
 import { firstOfFamily, isLive } from '../places.js';
 
 const nextPlaces = (userId, clubId, now) =>
@@ -15,7 +16,7 @@ const nextPlaces = (userId, clubId, now) =>
 /** For the picker: the next session in a club that a user coaches, or that their family has a place on. */
 export const nextSessionOf = (userId, clubId, now) => sql`(
   select json_build_object('sessionId', id, 'title', title, 'duty', duty,
-    'startsAt', to_char(starts_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+    'startsAt', ${isoText(sql`starts_at`)})
   from (
     (select id, true as duty from ${sessions}
       where coach_id = ${userId} and club_id = ${clubId} and starts_at > ${now} and status <> 'cancelled'
