@@ -30,6 +30,10 @@ export const bookings = clubTable(
     uniqueIndex('bookings_once')
       .on(t.sessionId, t.personRef)
       .where(sql`${t.status} <> 'cancelled'`),
+    // Holds all that counting places needs, so that a list of sessions reads no booking's row.
+    index('bookings_places')
+      .on(t.sessionId, t.clubId, t.status, t.heldUntil, t.personRef)
+      .where(sql`${t.status} <> 'cancelled'`),
     index('bookings_by_turn').on(t.sessionId, t.turn),
     index('bookings_by_person').on(t.personRef, t.clubId, t.startsAt, t.sessionId, t.id),
     index('bookings_by_booker').on(t.bookedBy),
