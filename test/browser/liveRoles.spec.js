@@ -95,6 +95,24 @@ test('a demotion closes the open form, and takes what only committee may read of
   await expect(tab(page, 'Manage')).toHaveCount(0);
 });
 
+test('a club that was left on Manage opens on Home after a demotion', async ({
+  server,
+  openAs,
+  expectInConsole,
+}) => {
+  expectInConsole(/status of 403/);
+  const { person, football, choir } = await inTwoClubs(server);
+  const { page } = await openLive(openAs, person, `/c/${football.id}/manage`);
+  await switchTo(page, choir);
+  await switcher(page).click();
+
+  await setRole(football, person, 'coach');
+
+  await expect(pickerRow(page, football)).toContainText('Coach');
+  await pickerRow(page, football).click();
+  await expect(page).toHaveURL(`/c/${football.id}`);
+});
+
 test('removal wipes the club from the device and moves the person to the picker', async ({
   server,
   openAs,
@@ -175,4 +193,29 @@ test('a change made while the socket was down shows once it has reconnected', as
 
   await expect(shown(page, 'Evensong')).toBeVisible();
   await expect(switcher(page)).toContainText('Coach');
+});
+
+test('a socket that dies without a word is found out by a ping and replaced', async ({ server, openAs }) => {
+  const { person, choir } = await inTwoClubs(server);
+  const page = await openAs(person, null);
+  const lines = [];
+  await page.clock.install();
+  await page.routeWebSocket('**/socket', (socket) => {
+    const line = { dead: false, heard: [] };
+    lines.push(line);
+    socket.connectToServer().onMessage((text) => {
+      if (!line.dead) socket.send(text);
+      line.heard.push(JSON.parse(text).type);
+    });
+  });
+  await page.goto(`/c/${choir.id}/sessions`);
+  await expect.poll(() => lines[0]?.heard ?? []).toContain('ready');
+  await expect(shown(page, choir.session.title)).toBeVisible();
+  lines[0].dead = true;
+
+  await page.clock.fastForward(25_000);
+  await expect.poll(() => lines[0].heard).toContain('pong');
+  await page.clock.fastForward(10_000);
+
+  await expect.poll(() => lines[1]?.heard ?? []).toContain('ready');
 });

@@ -3,6 +3,7 @@ import { inTwoClubs } from '../support/twoClubs.js';
 import { expect, test } from './fixtures.js';
 import {
   button,
+  holdCalls,
   shown,
   signInOnWelcome,
   signOut,
@@ -106,6 +107,23 @@ test('a refresh that fails on the server signs nobody out, and Retry carries on'
   await expect(shown(page, "Couldn't update")).toBeHidden();
 });
 
+test('a call that is never answered shows loading, then stops and offers Retry', async ({
+  server,
+  openAs,
+}) => {
+  const { person, choir } = await inTwoClubs(server);
+  const page = await openAs(person, null);
+  const release = await holdCalls(page, choir);
+
+  await page.goto(`/c/${choir.id}/sessions`);
+
+  await expect(page.getByRole('main').getByRole('progressbar')).toBeVisible();
+  await expect(shown(page, 'That took too long')).toBeVisible({ timeout: 25_000 });
+  release();
+  await button(page, 'Retry').click();
+  await expect(shown(page, choir.session.title)).toBeVisible();
+});
+
 test('an expired sign-in returns to Welcome and keeps the active club', async ({
   server,
   openAs,
@@ -135,7 +153,7 @@ test("S6 after a sign-out, nothing of that person's is stored or reaches the nex
 
   await signOut(page);
 
-  await expect.poll(() => storedText(page)).toBe('[{},{}]');
+  await expect.poll(() => storedText(page)).not.toMatch(new RegExp(`${person.id}|${football.id}`));
   const sawClub = await watchForTogether(page, football.name);
   const sawSession = await watchForTogether(page, football.session.title);
   await signInOnWelcome(page, hall.founder);

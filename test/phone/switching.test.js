@@ -36,7 +36,8 @@ test('one sign-in moves between clubs, each with its own sessions and role, and 
 
   await press('Profile');
   await press('Sign out');
-  await waitFor(async () => expect([keychain.size, await storedText()]).toEqual([0, '[]']));
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(['hatstand.deviceId']));
+  expect(keychain.size).toBe(0);
 });
 
 test('S3 a link into another club opens there, from cold and while running', async () => {

@@ -27,7 +27,7 @@ export function NotForThisRole() {
   return (
     <Screen>
       <NoAccess
-        message={`Your role in this club is ${ROLE_NAMES[role].toLowerCase()}, which doesn't include this screen.`}
+        message={`This screen isn't part of the ${ROLE_NAMES[role]} role in this club.`}
         action={{ label: 'Go to Home', onPress: () => open('Home') }}
       >
         <Button kind="text" label="What can I do here?" onPress={() => open('Permissions')} />

@@ -43,8 +43,10 @@ export function TabBar({ tabs, rail, state, navigation, insets }) {
   const club = useClub();
   const { whereabouts } = useFrame();
   const showing = state.routes[state.index].name;
+  const offered = tabs.filter((tab) => mayOpen(tab, club));
+  const returnTo = offered.find((tab) => tab.name === showing)?.name;
 
-  useEffect(() => whereabouts.showTab(club.id, showing), [whereabouts, club.id, showing]);
+  useEffect(() => whereabouts.showTab(club.id, returnTo), [whereabouts, club.id, returnTo]);
 
   function choose(name) {
     const target = state.routes.find((route) => route.name === name).key;
@@ -61,19 +63,17 @@ export function TabBar({ tabs, rail, state, navigation, insets }) {
   return (
     <View role="navigation" style={[rail ? styles.rail : styles.bar, edges]}>
       <View role="tablist" style={rail ? styles.column : styles.row}>
-        {tabs
-          .filter((tab) => mayOpen(tab, club))
-          .map(({ name, title, icon, badge }) => (
-            <TabButton
-              key={name}
-              title={title}
-              icon={icon}
-              count={badge?.(club)}
-              selected={name === showing}
-              rail={rail}
-              onPress={() => choose(name)}
-            />
-          ))}
+        {offered.map(({ name, title, icon, badge }) => (
+          <TabButton
+            key={name}
+            title={title}
+            icon={icon}
+            count={badge?.(club)}
+            selected={name === showing}
+            rail={rail}
+            onPress={() => choose(name)}
+          />
+        ))}
       </View>
     </View>
   );

@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 import { useClubs } from '../context/ClubContext';
 import { readInTab, writeInTab } from '../utils/browserTabs';
 import { readStored, storageKey, writeStored } from '../utils/storage';
+import { routesIn } from './addresses';
+import { mayOpen } from './mayOpen';
 
 async function loadWhereabouts(userId) {
   const key = storageKey(userId, 'whereabouts');
@@ -18,9 +20,15 @@ async function loadWhereabouts(userId) {
   return {
     activeClubId: () => kept.clubId,
     lastTab: (clubId) => kept.tabs[clubId],
-    keepOnly(clubIds) {
-      const tabs = Object.fromEntries(Object.entries(kept.tabs).filter(([id]) => clubIds.includes(id)));
-      const next = { clubId: clubIds.includes(kept.clubId) ? kept.clubId : null, tabs };
+    /** Forgets a club that the person is out of, and a tab that their role no longer has. */
+    keepOnly(clubs) {
+      const remembered = clubs.filter((club) =>
+        routesIn('tab').some((tab) => tab.name === kept.tabs[club.id] && mayOpen(tab, club)),
+      );
+      const next = {
+        clubId: clubs.find(({ id }) => id === kept.clubId)?.id ?? null,
+        tabs: Object.fromEntries(remembered.map(({ id }) => [id, kept.tabs[id]])),
+      };
       if (JSON.stringify(next) !== JSON.stringify(kept)) keep(next);
     },
     showTab: (clubId, tab) => keep({ clubId, tabs: { ...kept.tabs, [clubId]: tab } }),
@@ -33,7 +41,7 @@ export function useWhereabouts(userId) {
   const [whereabouts, setWhereabouts] = useState(null);
   useEffect(() => void loadWhereabouts(userId).then(setWhereabouts), [userId]);
   useEffect(() => {
-    if (query.data) whereabouts?.keepOnly(clubs.map((club) => club.id));
+    if (query.data) whereabouts?.keepOnly(clubs);
   }, [whereabouts, clubs, query.data]);
   return whereabouts;
 }

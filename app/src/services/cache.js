@@ -18,7 +18,11 @@ const defaultOptions = {
 // A read that is under way may be from before the change, so it is left to finish and then made again.
 // Cancelling it would leave a busy club's list never finishing on a slow network.
 async function readAgain(client, query) {
-  if (query.state.fetchStatus === 'fetching') await query.promise.catch(() => {});
+  if (query.state.fetchStatus === 'fetching') {
+    await query.promise.catch(() => {});
+    // The person has waited long enough, and is offered Retry.
+    if (query.state.error?.code === 'timeout') return;
+  }
   await client.invalidateQueries({ predicate: (other) => other === query }, { cancelRefetch: false });
 }
 

@@ -22,7 +22,7 @@ function Next({ next: { title, startsAt, duty }, timeZone }) {
     <View style={styles.next}>
       <Icon name={duty ? 'clipboard-check-outline' : 'calendar-check-outline'} size={16} colour="quiet" />
       <Text variant="meta" numberOfLines={2} style={styles.nextWords}>
-        {`${when.filter(Boolean).join(' ')} · ${duty ? 'Coaching ' : ''}${title}`}
+        {`${when.filter(Boolean).join(' ')} · ${duty ? 'Coaching: ' : ''}${title}`}
       </Text>
     </View>
   );
