@@ -11,6 +11,8 @@ export const LIMITS = {
   name: 120,
   paragraph: 2000,
   message: 2000,
+  unreadCounted: 200,
+  joinedThreads: 100,
   capacity: 500,
   devices: 20,
   dependants: 50,

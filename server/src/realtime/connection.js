@@ -1,3 +1,4 @@
+import { LIMITS } from '#rules/limits.js';
 import { conflict, notSignedIn } from '../refusals.js';
 
 const SERVICE_RESTART = 1012;
@@ -11,6 +12,8 @@ export class Connection {
   token = null;
   userId = null;
   signInId = null;
+  /** For each joined thread, the value of its counter that this socket has been brought up to. */
+  threads = new Map();
   #socket;
   #hub;
   #clock;
@@ -25,6 +28,7 @@ export class Connection {
     socket.once('close', () => {
       hub.byUser.remove(this.userId, this);
       hub.bySignIn.remove(this.signInId, this);
+      for (const threadId of this.threads.keys()) this.leave(threadId);
     });
   }
 
@@ -42,6 +46,23 @@ export class Connection {
     this.#toldOfExpiry = false;
     this.#hub.byUser.add(user.id, this);
     this.#hub.bySignIn.add(signInId, this);
+  }
+
+  join({ id, counter }) {
+    if (!this.isOpen || this.threads.has(id)) return;
+    if (this.threads.size >= LIMITS.joinedThreads) {
+      throw conflict(
+        'too_many_threads',
+        `A socket can join ${LIMITS.joinedThreads} threads. Leave one first`,
+      );
+    }
+    this.threads.set(id, counter);
+    this.#hub.byThread.add(id, this);
+  }
+
+  leave(threadId) {
+    this.threads.delete(threadId);
+    this.#hub.byThread.remove(threadId, this);
   }
 
   /** Asks for a new token once this one has expired, and closes the socket if none comes. */

@@ -13,4 +13,8 @@ function createGroups() {
 }
 
 /** This process's signed-in sockets. It knows nothing of clubs: relays ask the database who is in one. */
-export const createHub = () => ({ byUser: createGroups(), bySignIn: createGroups() });
+export const createHub = () => ({
+  byUser: createGroups(),
+  bySignIn: createGroups(),
+  byThread: createGroups(),
+});

@@ -20,3 +20,6 @@ export const closeSockets = (call, signInIds) => signalAbout(call, 'signInsEnded
 
 /** Runs a sweep at once, instead of at its next turn. */
 export const wakeSweep = (call, name) => signal(call, 'sweep', { name });
+
+/** Brings every socket that has joined a thread up to its counter. */
+export const tellThread = (call, threadId) => signal(call, 'thread', { clubId: call.clubId, threadId });

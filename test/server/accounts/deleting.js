@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { allContents, clubContents } from '../../support/catalogue.js';
+import { say } from '../../support/chat.js';
 import { clientFor } from '../../support/client.js';
 import {
   addDependant,
@@ -31,6 +32,13 @@ export default function deleting(server) {
       await book(member, await addSession(club, { coachId: parent.id }), child);
       await addSession(club, { coachId: parent.id, startsAt: server.clock.after({ hours: 1 }) });
       await invite({ founder: member }, { email: newAddress() });
+      for (const [author, reader] of [
+        [member, club.founder],
+        [club.founder, member],
+      ]) {
+        await reader.post(`/messages/${(await say(author, club, 'Subs are due')).id}/report`);
+        await reader.put(`/blocks/${author.id}`);
+      }
     }
     server.clock.advance({ hours: 3 });
     await parent.in(past).post('/club/leave');

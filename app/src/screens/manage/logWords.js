@@ -45,6 +45,11 @@ const KINDS = {
     'quiet',
     ({ actor, person }) => `${actor} took ${person} out of the club`,
   ),
+  'message.removed': kind(
+    'message-off-outline',
+    'bad',
+    ({ actor, person }) => `${actor} removed a message by ${person}`,
+  ),
   'invitation.sent': kind(
     'email-fast-outline',
     'waiting',

@@ -29,7 +29,7 @@ export const pickerRow = myClub.extend({
   hasInvitation: out.flag,
   guardianOnly: out.flag,
   dependants: z.array(z.object({ id: out.id, name: out.text })),
-  unread: out.count.default(0),
+  unread: out.count,
   unpaid: out.count.default(0),
   next: z.object({ sessionId: out.id, title: out.text, startsAt: out.instant, duty: out.flag }).nullable(),
 });

@@ -3,6 +3,7 @@ import { eq, getTableColumns } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { signIns } from '../../db/schema/accounts.js';
 import { bookings } from '../../db/schema/bookings.js';
+import { blocks, messages, readers, reports } from '../../db/schema/chat.js';
 import { logEntries } from '../../db/schema/clubLog.js';
 import { clubs } from '../../db/schema/clubs.js';
 import { devicePreferences, mailSubscriptions } from '../../db/schema/devices.js';
@@ -27,6 +28,10 @@ export const SECTIONS = {
     fields: ['startsAt', 'status', 'paidWith', 'price', 'createdAt'],
   },
   coaching: { about: sessions.coachId, fields: ['title', 'startsAt', 'endsAt', 'venue', 'status'] },
+  messages: { about: messages.authorId, session: messages.threadId, fields: ['body', 'sentAt', 'deletedAt'] },
+  threads: { about: readers.userId, session: readers.threadId, fields: ['hasPosted', 'muted'] },
+  reportsMade: { about: reports.reporterId, fields: ['reason', 'createdAt'] },
+  blocks: { about: blocks.userId, fields: ['blockedId', 'createdAt'] },
   doneByMe: { about: logEntries.actorId, fields: ['kind', 'at'] },
   doneAboutUs: { about: logEntries.personRef, fields: ['kind', 'at', 'details'] },
   signedInDevices: { about: signIns.userId, fields: ['deviceName', 'createdAt', 'lastUsedAt'] },

@@ -7,6 +7,7 @@ import { people } from '../../db/schema/people.js';
 import { isOpenAt } from '../invitations.js';
 import { pagedBy } from '../paging.js';
 import { nextSessionOf } from './nextSession.js';
+import { unreadInClub } from './unread.js';
 
 /** Someone who is only invited learns nothing from inside the club. */
 const onceJoined = (figure, otherwise) =>
@@ -40,6 +41,7 @@ export async function pageOfMyClubs({ db, user, now }, { after, limit }) {
       hasInvitation: sql`${invitations.id} is not null`,
       guardianOnly: sql`${clubMembers.guardianOnly} is true`,
       dependants: dependantsOf(user.id),
+      unread: onceJoined(unreadInClub(user.id, clubs.id), sql`0`),
       next: onceJoined(nextSessionOf(user.id, clubs.id, now), sql`null`),
     })
     .from(clubs)
