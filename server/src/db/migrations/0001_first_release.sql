@@ -65,11 +65,66 @@ CREATE TABLE "calendar_feeds" (
 );
 --> statement-breakpoint
 ALTER TABLE "calendar_feeds" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"club_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "blocks_once" PRIMARY KEY("user_id","club_id","blocked_id")
+);
+--> statement-breakpoint
+ALTER TABLE "blocks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "messages" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"author_id" uuid,
+	"client_id" text,
+	"body" text NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "messages_in_club" UNIQUE("id","club_id"),
+	CONSTRAINT "messages_in_order" UNIQUE("thread_id","position"),
+	CONSTRAINT "messages_by_revision" UNIQUE("thread_id","revision"),
+	CONSTRAINT "messages_once" UNIQUE("author_id","thread_id","client_id")
+);
+--> statement-breakpoint
+ALTER TABLE "messages" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "thread_readers" (
+	"club_id" uuid NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"read_to" integer NOT NULL,
+	"heard_to" integer NOT NULL,
+	"has_posted" boolean DEFAULT false NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "thread_readers_once" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "thread_readers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "message_reports" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"message_id" uuid NOT NULL,
+	"reporter_id" uuid,
+	"reason" text NOT NULL,
+	"copy" text NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "message_reports_in_club" UNIQUE("id","club_id"),
+	CONSTRAINT "message_reports_once" UNIQUE("message_id","reporter_id")
+);
+--> statement-breakpoint
+ALTER TABLE "message_reports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "threads" (
 	"club_id" uuid NOT NULL,
 	"id" uuid PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
 	"subject_id" uuid,
+	"counter" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp with time zone,
 	CONSTRAINT "threads_in_club" UNIQUE("id","club_id")
 );
 --> statement-breakpoint
@@ -264,6 +319,18 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_booked_by_people_id_fk" FOREIGN 
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_person" FOREIGN KEY ("person_ref","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session" FOREIGN KEY ("session_id","club_id","starts_at") REFERENCES "public"."sessions"("id","club_id","starts_at") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user" FOREIGN KEY ("user_id","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked" FOREIGN KEY ("blocked_id","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_people_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread" FOREIGN KEY ("thread_id","club_id") REFERENCES "public"."threads"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_readers" ADD CONSTRAINT "thread_readers_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_readers" ADD CONSTRAINT "thread_readers_thread" FOREIGN KEY ("thread_id","club_id") REFERENCES "public"."threads"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_readers" ADD CONSTRAINT "thread_readers_user" FOREIGN KEY ("user_id","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_reporter_id_people_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reports" ADD CONSTRAINT "message_reports_message" FOREIGN KEY ("message_id","club_id") REFERENCES "public"."messages"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_subject" FOREIGN KEY ("subject_id","club_id") REFERENCES "public"."sessions"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -301,7 +368,13 @@ CREATE INDEX "bookings_by_turn" ON "bookings" USING btree ("session_id","turn");
 CREATE INDEX "bookings_by_person" ON "bookings" USING btree ("person_ref","club_id","starts_at","session_id","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_booker" ON "bookings" USING btree ("booked_by");--> statement-breakpoint
 CREATE INDEX "bookings_held" ON "bookings" USING btree ("held_until") WHERE "bookings"."held_until" is not null;--> statement-breakpoint
+CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id","club_id");--> statement-breakpoint
+CREATE INDEX "thread_readers_by_user" ON "thread_readers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "thread_readers_behind" ON "thread_readers" USING btree ("user_id","club_id") WHERE "thread_readers"."heard_to" > "thread_readers"."read_to";--> statement-breakpoint
+CREATE INDEX "message_reports_by_reporter" ON "message_reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "message_reports_in_order" ON "message_reports" USING btree ("club_id",("status" = 'open'),"created_at","id");--> statement-breakpoint
 CREATE INDEX "threads_by_subject" ON "threads" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "threads_by_latest" ON "threads" USING btree ("club_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "log_entries_in_order" ON "log_entries" USING btree ("club_id","position");--> statement-breakpoint
 CREATE INDEX "log_entries_by_actor" ON "log_entries" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "log_entries_by_person" ON "log_entries" USING btree ("person_ref");--> statement-breakpoint
@@ -326,6 +399,10 @@ CREATE INDEX "sessions_by_coach" ON "sessions" USING btree ("coach_id","club_id"
 CREATE INDEX "sessions_by_length" ON "sessions" USING btree ("club_id",("ends_at" - "starts_at"));--> statement-breakpoint
 CREATE INDEX "sessions_by_repeat" ON "sessions" USING btree ("repeat_id","starts_at");--> statement-breakpoint
 CREATE POLICY "this_club" ON "bookings" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("bookings"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "blocks" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("blocks"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "messages" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("messages"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "thread_readers" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("thread_readers"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "message_reports" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("message_reports"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "threads" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("threads"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "log_entries" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("log_entries"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "clubs" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("clubs"."id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
