@@ -7,7 +7,7 @@ import { allContents } from '../support/catalogue.js';
 import { addPhone, bookedMember } from '../support/notifications.js';
 import { enrol, newAddress, signInAgain, signUp, startClub } from '../support/people.js';
 import { startServer } from '../support/server.js';
-import { runHatstand } from '../support/serverProcess.js';
+import { runHatstand, startServerProcess } from '../support/serverProcess.js';
 
 const server = await startServer();
 const { mailbox } = server;
@@ -28,6 +28,19 @@ function refuseForGood(email) {
 async function sweepAfter(duration) {
   server.clock.advance(duration);
   await server.sweep();
+}
+
+// Only a server started from the command line takes a command's job on the embedded database.
+async function checkMailBesideServer() {
+  let outcome;
+  await server.restart({
+    async meanwhile() {
+      const running = await startServerProcess(server.env);
+      outcome = await runHatstand(['check-mail'], server.env);
+      await running.stop();
+    },
+  });
+  return outcome;
 }
 
 /** Moves a booked session to this venue, and gives whether the member was mailed about it. */
@@ -169,7 +182,7 @@ describe('failures', () => {
     const email = refuseForGood(newAddress());
     await invite(email);
     await server.sweep();
-    const { code, stdout } = await runHatstand(['check-mail'], server.env);
+    const { code, stdout } = await checkMailBesideServer();
     assert.equal(code, 0);
     assert.match(stdout, /^The mail server answers/);
     assert.match(stdout, new RegExp(`mail  invitation.sent  ${email}  .*550 No user`));
