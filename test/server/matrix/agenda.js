@@ -17,6 +17,6 @@ export default [
   {
     route: 'GET /calendar/:key.ics',
     allowed: ANYONE,
-    ask: async (world, who) => ({ path: new URL((await who.post('/calendar')).url).pathname }),
+    ask: async ({ callers }) => ({ path: new URL((await callers.member.post('/calendar')).url).pathname }),
   },
 ];
