@@ -6,10 +6,16 @@ import { OperatorError } from '../server/src/db/errors.js';
 import { addressOf, LOGINS, PASSWORD } from './logins.js';
 import { startDev } from './startDev.js';
 
+// The service worker outlives a run, and on a common port it would answer for other projects too.
+const USUAL_PORT = 4280;
+
 const { port, fresh, empty, folder } = program
   .name('npm run dev --')
   .addOption(
-    new Option('--port <number>', 'the inbox takes the next one').env('PORT').default(3000).argParser(Number),
+    new Option('--port <number>', 'the inbox takes the next one')
+      .env('PORT')
+      .default(USUAL_PORT)
+      .argParser(Number),
   )
   .option('--fresh', 'throw away the data of earlier runs')
   .option('--empty', 'use a database with no sample clubs')

@@ -20,12 +20,25 @@ function fingerprintOf(folders) {
   return fingerprint([...contents, process.env.APP_STANDINS ?? '']);
 }
 
+const exportTo = (folder) => ['export', '--platform', 'web', '--output-dir', folder];
+
+async function exportWithStandIns(folder, standIns) {
+  await runExpo([...exportTo(folder), '--dev', '--no-minify'], { APP_STANDINS: standIns });
+
+  // Expo gives every development script the same name, and a browser would keep the first for good.
+  const page = join(folder, 'index.html');
+  const html = readFileSync(page, 'utf8');
+  const [, script] = /<script src="([^"]+)"/.exec(html);
+  const renamed = script.replace(/\w{32}/, fingerprint([readFileSync(join(folder, script))]).slice(0, 32));
+  renameSync(join(folder, script), join(folder, renamed));
+  writeFileSync(page, html.replace(script, renamed));
+}
+
 // It is made aside and moved into place, so a build that fails leaves the last one whole.
 async function bundleInto(folder, standIns) {
   console.error('Building the web app');
   const draft = join(OTHER_BUILDS, `draft-${process.pid}`);
-  const command = ['export', '--platform', 'web', '--output-dir', draft];
-  await (standIns ? runExpo([...command, '--dev'], { APP_STANDINS: standIns }) : runExpo(command));
+  await (standIns ? exportWithStandIns(draft, standIns) : runExpo(exportTo(draft)));
 
   // Workbox is slow to load, and most runs find nothing to build.
   const { writeServiceWorker } = await import('./serviceWorker.js');
