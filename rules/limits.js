@@ -14,6 +14,7 @@ export const LIMITS = {
   unreadCounted: 200,
   joinedThreads: 100,
   capacity: 500,
+  marks: 1000,
   devices: 20,
   dependants: 50,
   invitationDays: 30,

@@ -26,6 +26,7 @@ export const booking = attendee.extend({
   endsAt: out.instant,
   venue: out.text,
   sessionStatus: out.text,
+  mark: out.text.nullable(),
 });
 
 const whoMessage = `Choose 1 to ${LIMITS.peopleInOneBooking} people`;

@@ -5,6 +5,7 @@ import { bookings } from '../db/schema/bookings.js';
 import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
 import { headOfFamily, inFamily } from './family.js';
+import { standingMark } from './marks.js';
 import { pagedBy } from './paging.js';
 import { earliestStart, firstOfFamily, isLive, onceLapsed } from './places.js';
 
@@ -41,6 +42,7 @@ const selectBookings = (db, now) =>
       endsAt: sessions.endsAt,
       venue: sessions.venue,
       sessionStatus: sessions.status,
+      mark: standingMark(bookings.sessionId, bookings.personRef),
     })
     .from(bookings)
     .innerJoin(sessions, eq(sessions.id, bookings.sessionId))

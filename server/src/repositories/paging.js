@@ -43,6 +43,13 @@ export function pagedBy(keys, { descending = false } = {}) {
     order: columns.map((column) => (descending ? desc : asc)(column)),
     after: (after) => (after ? beyond(read(after)) : undefined),
 
+    /** Gives one page of an sql`` template that ends in its where clause. */
+    async fetch(db, query, { after, limit }) {
+      const { rows } = await db.execute(sql`${query} and ${this.after(after) ?? sql`true`}
+        order by ${sql.join(this.order, sql`, `)} limit ${limit + 1}`);
+      return this.page(rows, limit);
+    },
+
     /** Makes `{ items, next }` from a query that asked for `limit + 1` rows. */
     page(rows, limit) {
       if (rows.length <= limit) return { items: rows, next: null };

@@ -11,7 +11,10 @@ const NOTICE_OF_REASON = { by_club: 'booking.cancelled', hold_lapsed: 'booking.l
 
 export const idsOf = (rows) => rows.map(({ id }) => id);
 
-export const tellOfSessions = (call) => tellClub(call, ['sessions', 'bookings', 'agenda']);
+export async function tellOfSessions(call) {
+  await tellClub(call, ['sessions', 'bookings', 'agenda']);
+  await tellClub(call, ['registers'], 'register.take');
+}
 
 /** Sends one notice about each session to the families of its bookings. */
 export async function notifyFamilies(call, kind, bookings) {

@@ -12,6 +12,7 @@ import {
   signUp,
   startClub,
 } from '../../support/people.js';
+import { markAll } from '../../support/registers.js';
 import { openSocket } from '../../support/socket.js';
 import { moveCodeFor, tally, tokenWorks } from './steps.js';
 
@@ -30,7 +31,8 @@ export default function deleting(server) {
     for (const club of [present, past]) {
       const member = await enrol(club, 'committee', { person: parent, dependantIds: [child.id] });
       await book(member, await addSession(club, { coachId: parent.id }), child);
-      await addSession(club, { coachId: parent.id, startsAt: server.clock.after({ hours: 1 }) });
+      const soon = await addSession(club, { coachId: parent.id, startsAt: server.clock.after({ hours: 1 }) });
+      await markAll(member, soon, [child, parent, club.founder], 'present');
       await invite({ founder: member }, { email: newAddress() });
       for (const [author, reader] of [
         [member, club.founder],

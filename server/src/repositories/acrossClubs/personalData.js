@@ -2,6 +2,7 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { signIns } from '../../db/schema/accounts.js';
+import { attendanceRecords } from '../../db/schema/attendance.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { blocks, messages, readers, reports } from '../../db/schema/chat.js';
 import { logEntries } from '../../db/schema/clubLog.js';
@@ -26,6 +27,16 @@ export const SECTIONS = {
     about: bookings.personRef,
     session: bookings.sessionId,
     fields: ['startsAt', 'status', 'paidWith', 'price', 'createdAt'],
+  },
+  attendance: {
+    about: attendanceRecords.personRef,
+    session: attendanceRecords.sessionId,
+    fields: ['mark', 'takenAt'],
+  },
+  marksTakenByMe: {
+    about: attendanceRecords.takenBy,
+    session: attendanceRecords.sessionId,
+    fields: ['takenAt'],
   },
   coaching: { about: sessions.coachId, fields: ['title', 'startsAt', 'endsAt', 'venue', 'status'] },
   messages: { about: messages.authorId, session: messages.threadId, fields: ['body', 'sentAt', 'deletedAt'] },
