@@ -40,6 +40,20 @@ CREATE TABLE "sign_ins" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "attendance_records" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"person_ref" uuid NOT NULL,
+	"mark" text NOT NULL,
+	"taken_by" uuid,
+	"claimed_at" timestamp with time zone NOT NULL,
+	"taken_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "attendance_records_in_club" UNIQUE("id","club_id"),
+	CONSTRAINT "attendance_once" UNIQUE("session_id","person_ref","claimed_at","mark","taken_by")
+);
+--> statement-breakpoint
+ALTER TABLE "attendance_records" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"club_id" uuid NOT NULL,
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -314,6 +328,10 @@ ALTER TABLE "codes" ADD CONSTRAINT "codes_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_taken_by_people_id_fk" FOREIGN KEY ("taken_by") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_session" FOREIGN KEY ("session_id","club_id") REFERENCES "public"."sessions"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_person" FOREIGN KEY ("person_ref","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_booked_by_people_id_fk" FOREIGN KEY ("booked_by") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_person" FOREIGN KEY ("person_ref","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -362,6 +380,8 @@ CREATE INDEX "refresh_tokens_sign_in" ON "refresh_tokens" USING btree ("sign_in_
 CREATE INDEX "refresh_tokens_end" ON "refresh_tokens" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_user" ON "sign_ins" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "sign_ins_last_use" ON "sign_ins" USING btree ("last_used_at");--> statement-breakpoint
+CREATE INDEX "attendance_by_person" ON "attendance_records" USING btree ("person_ref","club_id","session_id");--> statement-breakpoint
+CREATE INDEX "attendance_by_taker" ON "attendance_records" USING btree ("taken_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_once" ON "bookings" USING btree ("session_id","person_ref") WHERE "bookings"."status" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "bookings_places" ON "bookings" USING btree ("session_id","club_id","status","held_until","person_ref") WHERE "bookings"."status" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "bookings_by_turn" ON "bookings" USING btree ("session_id","turn");--> statement-breakpoint
@@ -398,6 +418,7 @@ CREATE INDEX "sessions_by_category" ON "sessions" USING btree ("club_id","catego
 CREATE INDEX "sessions_by_coach" ON "sessions" USING btree ("coach_id","club_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_by_length" ON "sessions" USING btree ("club_id",("ends_at" - "starts_at"));--> statement-breakpoint
 CREATE INDEX "sessions_by_repeat" ON "sessions" USING btree ("repeat_id","starts_at");--> statement-breakpoint
+CREATE POLICY "this_club" ON "attendance_records" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("attendance_records"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "bookings" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("bookings"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "blocks" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("blocks"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "messages" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("messages"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
