@@ -4,7 +4,9 @@ const lettersOf = (name) =>
     .replace(/[\u0300-\u036f\s'’.-]/g, '')
     .toLowerCase();
 
+export const isSameName = (one, other) => lettersOf(one) === lettersOf(other);
+
 /** Whether two of one family's children are one: the same name, loosely, and no clash of birthdays. */
 export const isSameChild = (one, other) =>
-  lettersOf(one.name) === lettersOf(other.name) &&
+  isSameName(one.name, other.name) &&
   (!one.dateOfBirth || !other.dateOfBirth || one.dateOfBirth === other.dateOfBirth);

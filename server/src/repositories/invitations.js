@@ -45,6 +45,14 @@ export async function saveInvitations({ db, clubId, user, now }, invitees, expir
   return rows;
 }
 
+/** Replaces the children of any number of invitations, each `{ email, children }`, and nothing else. */
+export async function saveChildren({ db, clubId }, invitees) {
+  await db.execute(sql`
+    update ${invitations} set children = typed.children
+    from jsonb_to_recordset(${JSON.stringify(invitees)}::jsonb) as typed (email text, children jsonb)
+    where ${invitations.clubId} = ${clubId} and ${invitations.email} = typed.email`);
+}
+
 /** Gives the `email` of each invitation that it changed. */
 function changeOpen(call, changes, ...conditions) {
   return call.db
