@@ -4,7 +4,11 @@ import Papa from 'papaparse';
 const BYTE_ORDER_MARK = '\ufeff';
 
 // What a spreadsheet would run as a formula gets a ' before it. A negative number is only a number.
-const FORMULA = /^(?!-\d+(\.\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r])/;
+// So does one that has its own ' already, so that an import can always take one off.
+const FORMULA = /^'*(?!-\d+(\.\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r])/;
+
+/** A cell as it was before it was written. */
+export const unguarded = (cell) => (cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell);
 
 const linesOf = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
 

@@ -46,6 +46,7 @@ export default [
     scope: 'club',
     action: 'member.details',
     produces: 'text/csv',
+    reply: null,
     handle: exportPeople,
   },
 ];

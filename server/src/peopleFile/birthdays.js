@@ -26,6 +26,7 @@ const SPREADSHEET_EPOCH = '1899-12-30';
 
 const partsOf = (text) =>
   text
+    .normalize('NFKC')
     .toLowerCase()
     .replace(TIME, '')
     .replace(WEEKDAY, '')

@@ -10,6 +10,7 @@ const NOTHING_BUT_A_NAME = /^(na|nan|none|null|no)$/i;
 const NAME_FIELDS = ['name', 'firstName', 'surname'];
 // Under a heading as bare as "Child" or "Parent", these answer a question and name nobody.
 const YES_OR_NO = /^(y|n|yes|no|true|false|x|none|\d+)$/i;
+const LONGEST_ADDRESS = 400;
 const NAME_AND_ADDRESS = /^([^<>]*)<([^<>]*)>$|^([^()@]*)\(([^()]*)\)$/;
 // What is left of an accent once a program has opened UTF-8 as something else and saved it again.
 const GARBLED = /\ufffd|[ÃÂ][\u0080-\u00bf]|â€|\p{Cc}/u;
@@ -30,10 +31,14 @@ function textIn(cells, columns = []) {
   throw new LineProblem(`The column ${says(first)}, but ${says(other)}. Rename or remove one of them`);
 }
 
+const notAnAddress = (cell) =>
+  new LineProblem(`${quoted(cell)} is not an e-mail address. Write it like name@example.org`);
+
 /** Reads `name@example.org` or `Name <name@example.org>`. */
 function readAddress(cell) {
   if (!cell) return { email: null, name: '' };
-  const text = cell.replace(/[,;.]$/, '');
+  if (cell.length > LONGEST_ADDRESS) throw notAnAddress(cell);
+  const text = cell.normalize('NFKC').replace(/[,;.]$/, '');
   const [name, address] = NAME_AND_ADDRESS.exec(text)
     ?.slice(1)
     .filter((part) => part !== undefined) ?? ['', text];
@@ -42,7 +47,7 @@ function readAddress(cell) {
   if (/@[^@\s,;/]*[\s,;/][^@]*@/.test(text)) {
     throw new LineProblem(`${quoted(cell)} is more than one e-mail address. Keep the one to invite`);
   }
-  throw new LineProblem(`${quoted(cell)} is not an e-mail address. Write it like name@example.org`);
+  throw notAnAddress(cell);
 }
 
 function joinName(whole, firstName, surname) {
@@ -89,5 +94,10 @@ function readRole(cells, fields) {
 
 export function readPerson(cells, fields, dayOf) {
   const born = textIn(cells, fields.dateOfBirth);
-  return { ...readContact(cells, fields), role: readRole(cells, fields), dateOfBirth: born ? dayOf(born) : null };
+  return {
+    ...readContact(cells, fields),
+    role: readRole(cells, fields),
+    child: /^(child|dependant)$/i.test(textIn(cells, fields.role)),
+    dateOfBirth: born ? dayOf(born) : null,
+  };
 }

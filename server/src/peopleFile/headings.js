@@ -1,5 +1,7 @@
 // A heading says whose the column is (the person's, a parent's or a child's) and what it holds. Every word
 // must be accounted for, so that "Team name" and "Emergency contact e-mail" are left alone.
+import { roleNamed } from './roles.js';
+
 const words = (list) => new Set(list.trim().split(/\s+/));
 
 const FIELDS = {
@@ -29,6 +31,9 @@ const SECOND_BEST = words('contact work preferred display');
 // Google Forms has called the address that it collects "Username".
 const USERNAME = { owner: 'self', field: 'email', secondBest: true };
 const SOMEONE_ELSE = /emergency|\bkin\b|doctor|partner|spouse/i;
+// "Player or parent e-mail" is the row's own, whoever reads it.
+const EITHER =
+  /(member|player)(['’]s)? ?(\/|or) ?(parent|child)(\/guardian)?|(parent|child)(['’]s)? ?(\/|or) ?(member|player)/;
 const LONGEST_HEADING = 200;
 const MOST_IN_A_ROW = 9;
 const MOST_COLUMNS = 500;
@@ -37,6 +42,7 @@ const wordsOf = (heading) =>
   heading
     .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
     .toLowerCase()
+    .replace(EITHER, 'member')
     .replace(/\b(?:second|2nd|other) (parent|guardian|child)/, '$1 2')
     .replace(/\b(?:first|1st) (parent|guardian|child)/, '$1 1')
     .match(/\p{L}+|\d+/gu) ?? [];
@@ -49,7 +55,8 @@ function meaningOfWords(all) {
   if (all.join('') === 'username') return USERNAME;
   const said = all.filter((word) => !PADDING.has(word) && !SECOND_BEST.has(word) && !isNumber(word));
   const what = said.filter((word) => !namesSomeone(word)).join('');
-  const isBareName = said.length > 0 && !what && !all.some((word) => /^(address|club|contact|full)/.test(word));
+  const isBareName =
+    said.length > 0 && !what && !all.some((word) => /^(address|club|contact|full)/.test(word));
   const field = isBareName ? 'name' : keyHolding(FIELDS, what);
   const whose = Object.keys(OWNERS).find((owner) => said.some((word) => OWNERS[owner].has(word)));
   const number = Number(all.find(isNumber) ?? 1);
@@ -65,10 +72,14 @@ function meaningOf(heading) {
   if (heading.length > LONGEST_HEADING || heading.includes('@') || SOMEONE_ELSE.test(heading)) {
     return undefined;
   }
-  const whole = meaningOfWords(wordsOf(heading));
-  if (whole) return whole;
-  const withoutAside = meaningOfWords(wordsOf(heading.split(/[([]| [-–] /)[0]));
-  return withoutAside && { ...withoutAside, secondBest: true };
+  const [main, aside = ''] = heading.split(/[([]| [-–] /);
+  const meaning = meaningOfWords(wordsOf(heading)) ?? { ...meaningOfWords(wordsOf(main)), secondBest: true };
+  // "Role (member/coach)" gives a role. "Preferred role" and "Role (last year)" do not.
+  const isDoubtfulRole =
+    ['role', 'position'].includes(meaning.field) &&
+    meaning.secondBest &&
+    !roleNamed(aside.replace(' or ', ','));
+  return isDoubtfulRole ? undefined : meaning;
 }
 
 const isChild = (owner) => owner.startsWith('child');
@@ -81,6 +92,9 @@ function byOwner(columns) {
     const owner = column.owner === 'child 1' && !namesChild ? 'self' : column.owner;
     const alike = ((owners[owner] ??= {})[column.field] ??= []);
     if (alike.length === 0 || alike[0].secondBest === column.secondBest) alike.push(column);
+  }
+  for (const fields of Object.values(owners)) {
+    if (fields.firstName && fields.name?.[0].secondBest) delete fields.name;
   }
   return owners;
 }
@@ -106,7 +120,9 @@ export function readHeadings(cells) {
     parents: family(false),
     children: family(true),
     used,
-    unused: cells.slice(0, MOST_COLUMNS).filter((cell, at) => cell && !used.some(({ index }) => index === at)),
+    unused: cells
+      .slice(0, MOST_COLUMNS)
+      .filter((cell, at) => cell && !used.some(({ index }) => index === at)),
     width: cells.length,
     hasEmail: used.some(({ field }) => field === 'email'),
   };

@@ -38,8 +38,8 @@ function asChild(person, parent) {
   return { ...person, child: true, email: parent.email, guardianName: parent.name };
 }
 
-function standsAlone({ name, email, role, age }, parent) {
-  if (age !== null && age < OWN_ADDRESS_AGE) return false;
+function standsAlone({ name, email, role, age, child }, parent) {
+  if (child || (age !== null && age < OWN_ADDRESS_AGE)) return false;
   if (!parent.name && !parent.email) return true;
   const isGrown = age >= ADULT_AGE || role !== 'member';
   // A form that insists on a parent gets an adult's own details twice.
@@ -57,15 +57,18 @@ function onePerson(self, parent, { parents }) {
 }
 
 /** For a row with columns such as "Child's name". The columns that name no owner are then the adult's. */
-function household(self, parent, children) {
+function household(self, parent, [first, ...rest], columns) {
   const guardian = { name: parent.name ?? self.name, email: parent.email ?? self.email };
-  const hasOwnRow = self.name && self.email;
-  // Where nobody else is named, a plain "Date of birth" or "Role" is the first child's.
-  const [first, ...rest] = children;
-  const completed = self.name
-    ? first
-    : { ...first, role: self.role, dateOfBirth: first.dateOfBirth ?? self.dateOfBirth };
-  return [...(hasOwnRow ? [asAdult(self)] : []), ...[completed, ...rest].map((each) => asChild(each, guardian))];
+  // A plain "Date of birth" is the child's, unless they have a column of their own or it fits the adult.
+  const datesChild = !columns.children[0].dateOfBirth && (self.minor || !self.name);
+  const adult = datesChild ? { ...self, dateOfBirth: null, minor: false } : self;
+  const child = {
+    ...first,
+    role: self.name ? first.role : self.role,
+    dateOfBirth: datesChild ? self.dateOfBirth : first.dateOfBirth,
+  };
+  const children = [child, ...rest].map((each) => asChild(each, guardian));
+  return self.name && self.email ? [asAdult(adult), ...children] : children;
 }
 
 /** A dependant has one guardian: the first parent who has an address. */
@@ -87,5 +90,7 @@ export function peopleOn(row, columns, { dayOf, today }) {
   const self = read(columns.self);
   const parent = readParent(cells, columns.parents);
   const children = columns.children.map(read).filter(({ name, dateOfBirth }) => name || dateOfBirth);
-  return children.length > 0 ? household(self, parent, children) : [onePerson(self, parent, columns)];
+  return children.length > 0
+    ? household(self, parent, children, columns)
+    : [onePerson(self, parent, columns)];
 }

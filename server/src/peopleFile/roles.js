@@ -1,3 +1,4 @@
+import { LIMITS } from '#rules/limits.js';
 import { ROLES } from '#rules/permissions.js';
 
 const phrase = (before, titles) => {
@@ -11,7 +12,7 @@ const PHRASES = {
     'club, team, choir, full, life, honorary, ordinary, associate, social, family, adult, senior, junior, youth, student, non, playing',
     `member, player, participant, parent, guardian, carer, adult, senior, junior, youth, child, dependant, student,
     athlete, swimmer, runner, rider, gymnast, dancer, singer, chorister, soprano, alto, tenor, baritone, bass,
-    captain, vice captain, goalkeeper, volunteer, helper, supporter`,
+    captain, vice captain, goalkeeper, volunteer, helper, supporter, (?:u|under) ?[0-9]+, (?:soprano|alto|tenor|bass) [12]`,
   ),
   coach: phrase(
     'club, team, head, lead, assistant, asst, volunteer, senior, junior, youth, player',
@@ -27,9 +28,11 @@ export const rankOf = (role) => ROLES.indexOf(role);
 
 /** The role that a cell plainly gives, if it does. "Player / Coach" gives both, so it is the higher. */
 export function roleNamed(cell) {
+  if (cell.length > LIMITS.name) return undefined;
   const ranks = cell
+    .normalize('NFKC')
     .toLowerCase()
-    .split(/[,;/&+()]| and /, 20)
+    .split(/[,;/&+()]| and /)
     .map((part) => part.replace(/[-._ ]+/g, ' ').trim())
     .filter(Boolean)
     .map((part) => ROLES.findIndex((role) => PHRASES[role].test(part)));

@@ -1,13 +1,12 @@
 // From a file's bytes to its rows, each with the line on which it starts.
 import Papa from 'papaparse';
+import { unguarded } from '../csv.js';
 import { invalid } from '../refusals.js';
 
 export const SEPARATORS = [',', ';', '\t', '|'];
 
 // The joiners U+200C and U+200D are missing on purpose: they are part of how some names are spelt.
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
-// An export puts an apostrophe before whatever a spreadsheet would run as a formula.
-const FORMULA_GUARD = /^'(?='*[=+\-@])/;
 
 const notUtf8 = () =>
   invalid({
@@ -22,13 +21,16 @@ function decode(bytes) {
   }
 }
 
+// Mail programs copy an address as "Name" <address>, where a quoted cell would have to end at the mark.
+const quoteAddresses = (text) => text.replace(/"([^"\n]{1,120})" (<[^\s"<>]{1,254}>)/g, '"$1 $2"');
+
 export function textOf(bytes) {
   if (bytes.includes(0)) throw notUtf8();
-  return decode(bytes).replace(/\r\n?/g, '\n');
+  // Papa would drop a second byte-order mark itself, and its positions would then be one out.
+  return quoteAddresses(decode(bytes).replaceAll('\ufeff', '').replace(/\r\n?/g, '\n'));
 }
 
-const tidy = (cell) =>
-  cell && cell.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().replace(FORMULA_GUARD, '').normalize();
+const tidy = (cell) => cell && unguarded(cell.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize());
 
 // Papa takes a quotation mark for text unless it comes first in its cell.
 const closeUpQuotes = (text, separator) =>
@@ -42,7 +44,7 @@ function countBreaks(text, from, to) {
 
 /** The first `most` rows that hold anything, as `{ line, lastLine, cells, misquoted }`. */
 export function rowsOf(wholeText, separator, most) {
-  const text = closeUpQuotes(wholeText, separator).replaceAll('\ufeff', '').trimEnd();
+  const text = closeUpQuotes(wholeText, separator).trimEnd();
   const rows = [];
   let [line, from] = [1, 0];
   Papa.parse(text, {

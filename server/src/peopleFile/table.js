@@ -50,7 +50,8 @@ function supplyHeadings(tops) {
   const [{ separator, rows }] = tops.toSorted((one, other) => widthOf(other) - widthOf(one));
   const cells = rows[0]?.cells ?? [];
   const others = cells.filter((cell) => cell && !isAddress(cell));
-  if (cells.filter(isAddress).length !== 1 || others.length > 1 || !others.every(looksLikeName)) return undefined;
+  if (cells.filter(isAddress).length !== 1 || others.length > 1 || !others.every(looksLikeName))
+    return undefined;
   const headings = cells.map((cell) => cell && (isAddress(cell) ? 'E-mail' : 'Name'));
   return { separator, line: 0, cells: headings, columns: readHeadings(headings) };
 }
@@ -59,16 +60,19 @@ function headingsIn(text) {
   const top = text.slice(0, TOP.characters);
   const tops = SEPARATORS.map((separator) => ({ separator, rows: rowsOf(top, separator, TOP.rows) }));
   const found = findHeadings(tops) ?? supplyHeadings(tops);
-  if (!found) throw refuse('No column headings were found. Start with a row of them, such as Name and E-mail');
+  if (!found)
+    throw refuse('No column headings were found. Start with a row of them, such as Name and E-mail');
   if (!found.columns.hasEmail) {
-    throw refuse(`The headings on line ${found.line} have no E-mail column, and each invitation needs an address`);
+    throw refuse(
+      `The headings on line ${found.line} have no E-mail column, and each invitation needs an address`,
+    );
   }
   return found;
 }
 
 function isRemark(cells) {
-  const firstWords = cells.find((cell) => !FIGURE.test(cell));
-  return firstWords === undefined || REMARK.test(firstWords);
+  const worded = cells.filter((cell) => !FIGURE.test(cell));
+  return worded.every((cell) => REMARK.test(cell)) || /^totals?$|:$/i.test(worded[0]);
 }
 
 function isAboutSomeone({ line, cells }, headings) {

@@ -22,14 +22,17 @@ async function theClubCalled(call, idOrName) {
   const choices = found.map(
     ({ id, createdAt, timeZone }) => `${id} (started ${formatDay(localDay(createdAt, timeZone))})`,
   );
-  throw new OperatorError(`${found.length} clubs are called "${idOrName}". Give one's id: ${choices.join(', ')}.`);
+  throw new OperatorError(
+    `${found.length} clubs are called "${idOrName}". Give one's id: ${choices.join(', ')}.`,
+  );
 }
 
 async function theUserAt(call, typed) {
   const email = emailSchema.safeParse(typed).data;
   const { user } = (email && (await lockAccount(call, { email }))) ?? {};
   if (!user) throw new OperatorError(`No account has the address ${typed}. Ask them to register first.`);
-  if (!user.verified) throw new OperatorError(`${email} is not verified yet. Ask them to enter their code first.`);
+  if (!user.verified)
+    throw new OperatorError(`${email} is not verified yet. Ask them to enter their code first.`);
   return user;
 }
 

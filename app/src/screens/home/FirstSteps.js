@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { ActionSheet } from '../../components/ActionSheet';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
@@ -10,6 +11,18 @@ import { useMemberCounts } from '../../services/members';
 import { useCategories } from '../../services/sessions';
 import { readStored, storageKey, writeStored } from '../../utils/storage';
 
+const WAYS_IN = [
+  {
+    label: 'Import people',
+    says: 'From the spreadsheet you already keep',
+    icon: 'table-account',
+    screen: 'ImportPeople',
+  },
+  { label: 'Share the join link', says: 'Or show its QR code', icon: 'qrcode', screen: 'JoinLink' },
+  { label: 'Invite someone', says: 'By e-mail, with a role', icon: 'email-plus-outline', screen: 'Invite' },
+];
+
+// The step with no `screen` offers the ways in.
 const STEPS = [
   {
     title: 'Add a session',
@@ -20,9 +33,8 @@ const STEPS = [
   },
   {
     title: 'Bring people in',
-    says: 'Share the join link, or show its QR code',
+    says: 'Import your list, or share the join link',
     icon: 'account-plus',
-    screen: 'JoinLink',
     isDone: ({ counts }) => counts.adults + counts.invited > 1,
   },
   {
@@ -46,6 +58,7 @@ function useHidden() {
 export function FirstSteps() {
   const navigation = useNavigation();
   const [hidden, hide] = useHidden();
+  const [choosing, setChoosing] = useState(false);
   const known = {
     categories: useCategories().data,
     counts: useMemberCounts().data,
@@ -71,11 +84,17 @@ export function FirstSteps() {
               tone="gold"
               title={step.title}
               subtitle={step.says}
-              onPress={() => navigation.navigate(step.screen)}
+              onPress={() => (step.screen ? navigation.navigate(step.screen) : setChoosing(true))}
             />
           ),
         )}
       </Card>
+      <ActionSheet
+        title="Bring people in"
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        actions={WAYS_IN.map((way) => ({ ...way, onPress: () => navigation.navigate(way.screen) }))}
+      />
     </Section>
   );
 }

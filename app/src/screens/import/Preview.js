@@ -11,10 +11,10 @@ import { usePress } from '../../components/usePress';
 import { useSnackbar } from '../../components/useSnackbar';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useImport } from '../../services/importing';
+import { counted } from '../sessions/words';
 import { DateQuestion } from './DateQuestion';
 import { ImportedRow, ProblemRow } from './PreviewRows';
 import { useAskToSend } from './useAskToSend';
-import { counted } from './words';
 
 const NOT_SENT = { title: 'Leave this import?', message: 'No invitations have been sent.' };
 
@@ -23,7 +23,11 @@ function groupsOf({ people, problems }) {
   return [
     { label: 'Problems', heading: 'Left out until mended', items: problems },
     { label: 'New', heading: 'Will be invited', items: people.filter(isNew) },
-    { label: 'Already here', heading: 'Already here or invited', items: people.filter((each) => !isNew(each)) },
+    {
+      label: 'Already here',
+      heading: 'Already here or invited',
+      items: people.filter((each) => !isNew(each)),
+    },
   ].filter(({ items }) => items.length > 0);
 }
 
@@ -79,7 +83,12 @@ export function Preview({ source, report, onChange, onBack }) {
     <>
       <Source source={source} report={report} onBack={onBack} />
       {report.dateQuestion && (
-        <DateQuestion question={report.dateQuestion} answer={source.dateOrder} disabled={answering} onAnswer={answer} />
+        <DateQuestion
+          question={report.dateQuestion}
+          answer={source.dateOrder}
+          disabled={answering}
+          onAnswer={answer}
+        />
       )}
       {groups.length > 1 && (
         <Chips
@@ -97,12 +106,16 @@ export function Preview({ source, report, onChange, onBack }) {
   return (
     <Screen
       scroll={false}
-      footer={<Button needsNetwork label={label} disabled={unanswered || answering || !words} onPress={send} />}
+      footer={
+        <Button needsNetwork label={label} disabled={unanswered || answering || !words} onPress={send} />
+      }
     >
       <List
         rows
         header={header}
-        items={(chosen ? [chosen] : groups).flatMap(({ heading, items }) => items.map((item) => ({ ...item, heading })))}
+        items={(chosen ? [chosen] : groups).flatMap(({ heading, items }) =>
+          items.map((item) => ({ ...item, heading })),
+        )}
         keyOf={(item, index) => index}
         sectionOf={({ heading }) => heading}
         renderItem={(item) => (item.message ? <ProblemRow problem={item} /> : <ImportedRow person={item} />)}

@@ -59,6 +59,7 @@ function PersonRow({ member, onPress }) {
 export function People({ navigation }) {
   const { can } = useClub();
   const inFull = can.includes('member.details');
+  const manages = can.includes('member.manage');
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState('everyone');
   const found = useMemberSearch(FILTERS[filter].params, typed);
@@ -66,17 +67,23 @@ export function People({ navigation }) {
 
   useLayoutEffect(() => {
     const explain = () => navigation.navigate('Permissions', undefined, { pop: true });
+    const bringIn = () => navigation.navigate('ImportPeople');
     navigation.setOptions({
       headerRight: () => (
-        <IconButton onNavy icon="help-circle-outline" label="What can I do here?" onPress={explain} />
+        <>
+          {manages && (
+            <IconButton onNavy icon="table-account" label="Import or export people" onPress={bringIn} />
+          )}
+          <IconButton onNavy icon="help-circle-outline" label="What can I do here?" onPress={explain} />
+        </>
       ),
     });
-  }, [navigation]);
+  }, [navigation, manages]);
 
   const options = Object.entries(FILTERS)
     .filter(([, each]) => inFull || !each.inFull)
     .map(([value, { label }]) => ({ value, label, count: counts?.[value] }));
-  const invite = can.includes('member.manage') && {
+  const invite = manages && {
     label: 'Invite someone',
     icon: 'account-plus',
     onPress: () => navigation.navigate('Invite'),

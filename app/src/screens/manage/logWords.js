@@ -1,4 +1,5 @@
 import { ROLE_PHRASES } from '#rules/permissions.js';
+import { counted } from '../sessions/words';
 
 const SETTING_NAMES = {
   name: 'name',
@@ -34,6 +35,16 @@ const KINDS = {
     'shield-star-outline',
     'gold',
     ({ actor, person, role }) => `${actor} made ${person} ${ROLE_PHRASES[role]}`,
+  ),
+  'committee.appointed': kind(
+    'shield-star-outline',
+    'gold',
+    ({ person }) => `Whoever runs this Hatstand put ${person} on the committee`,
+  ),
+  'people.imported': kind(
+    'table-account',
+    'waiting',
+    ({ actor, count }) => `${actor} imported ${counted(count, 'person', 'people')}`,
   ),
   'dependant.joined': kind(
     'human-male-child',

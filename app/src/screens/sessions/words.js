@@ -1,7 +1,7 @@
 import { formatTimeRange, zoneNote } from '#rules/dates.js';
 
 /** 1 place, 2 places. */
-export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const counted = (count, noun, plural = `${noun}s`) => `${count} ${count === 1 ? noun : plural}`;
 
 /** Ann; Ann and Ben; Ann, Ben and Cat. */
 export const namesOf = (people) =>

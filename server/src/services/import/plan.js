@@ -60,7 +60,9 @@ function planFamily({ email, adult, children }, known, problems) {
 }
 
 /** A parent and a child on one line may have the same problem. */
-const distinct = (problems) => [...new Map(problems.map((each) => [`${each.line} ${each.message}`, each])).values()];
+const distinct = (problems) => [
+  ...new Map(problems.map((each) => [`${each.line} ${each.message}`, each])).values(),
+];
 
 const inFileOrder = (items) => items.sort((one, other) => one.line - other.line);
 
