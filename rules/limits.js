@@ -21,4 +21,6 @@ export const LIMITS = {
   repeats: 53,
   peopleInOneBooking: 20,
   amount: 100_000_000,
+  months: 120,
+  passUses: 500,
 };

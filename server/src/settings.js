@@ -9,6 +9,9 @@ const webAddress = z.url({ protocol: /^https?$/, abort: true, error: 'must be an
 
 const path = z.string().transform((text) => resolve(text));
 
+// The app gives up on a call after 15 seconds.
+const WAIT_RANGE = 'must be above 0 and at most 14';
+
 const PORT_RANGE = 'must be a number from 0 to 65535';
 
 // `35` is for every currency; `GBP=35,JPY=50` names each.
@@ -49,6 +52,7 @@ export const SETTINGS = {
     .pipe(z.array(email))
     .optional(),
   PAYMENT_ADAPTER: path.optional(),
+  PAYMENT_WAIT_SECONDS: z.coerce.number(WAIT_RANGE).positive(WAIT_RANGE).max(14, WAIT_RANGE).default(10),
   PUSH_GATEWAY_URL: webAddress.transform((address) => address.replace(/\/+$/, '')).optional(),
   WEB_APP_DIR: path.optional(),
   APP_ID: z.string().default('org.hatstand.app'),

@@ -4,6 +4,7 @@ import { id, out, pageOf, pageQuery } from '#rules/schemas/common.js';
 import { findBooking, listAttendees, listFamilyBookings } from '../repositories/bookingLists.js';
 import { findSession } from '../repositories/sessions.js';
 import { bookPlaces, cancelBooking, demandOwnFamily } from '../services/bookings.js';
+import { bookWithPass } from '../services/money/passBookings.js';
 
 const attendee = z.object({
   id: out.id,
@@ -42,14 +43,15 @@ const theBooking = (call, { params }) => findBooking(call, params.id);
 export default [
   {
     route: 'POST /sessions/:id/bookings',
-    summary: 'Book a place, or join the waitlist if there is none',
+    summary: 'Book a place, or join the waitlist if there is none. A pass also pays for a held place.',
     scope: 'club',
     action: 'booking.make',
     subject: theSession,
-    body: z.object({ personRef: id }),
+    body: z.object({ personRef: id, passId: id.nullish() }),
     reply: booking,
     status: 201,
     async handle(call, { subject, body }) {
+      if (body.passId) return bookWithPass(call, subject, body);
       const [made] = await bookPlaces(call, subject, { personRefs: [body.personRef] });
       return made;
     },

@@ -1,5 +1,5 @@
 // Changes to bookings. The caller holds the lock on their sessions.
-import { and, eq, getTableColumns, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, inArray, lte, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
 import { people } from '../db/schema/people.js';
@@ -21,6 +21,20 @@ const byId = selectWhere('stored_booking', eq(bookings.id, sql.placeholder('id')
 export async function findStoredBooking({ db }, id) {
   const [booking] = await byId(db, { id });
   return booking;
+}
+
+export async function findLatestBooking({ db }, sessionId, personRef) {
+  const [booking] = await db
+    .select(stored)
+    .from(bookings)
+    .where(and(eq(bookings.sessionId, sessionId), eq(bookings.personRef, personRef)))
+    .orderBy(desc(notCancelled), desc(bookings.turn))
+    .limit(1);
+  return booking;
+}
+
+export async function choosePass({ db }, id, passId) {
+  await db.update(bookings).set({ passId }).where(eq(bookings.id, id));
 }
 
 const standing = selectWhere('standing_bookings', and(onSessions, notCancelled));

@@ -60,7 +60,7 @@ function invitedRows({ db, clubId, now }, condition) {
 }
 
 /** A condition: each word of the search is somewhere in one of the columns. */
-function matching(search, columns) {
+export function matching(search, columns) {
   const holds = (word) => or(...columns.map((column) => sql`strpos(${column}, ${folded(word)}) > 0`));
   return and(...(search.match(/\S+/g) ?? []).map(holds));
 }

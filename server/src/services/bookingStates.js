@@ -3,13 +3,13 @@
 import { HOLD_MINUTES, isOpen } from '#rules/places.js';
 import { later } from '../moments.js';
 import { dueAPlace, lapsedHolds, setBookingState } from '../repositories/bookings.js';
+import { idsOf } from '../rows.js';
 import { tellClub } from './live.js';
+import { applyChosenPayment, releaseMoney } from './money/bookingMoney.js';
 import { notify } from './notify.js';
 
 // A family that cancels or leaves needs no telling, and a cancelled session has a notice of its own.
 const NOTICE_OF_REASON = { by_club: 'booking.cancelled', hold_lapsed: 'booking.lapsed' };
-
-export const idsOf = (rows) => rows.map(({ id }) => id);
 
 export async function tellOfSessions(call) {
   await tellClub(call, ['sessions', 'bookings', 'agenda']);
@@ -46,14 +46,21 @@ const holdPlaces = (call, bookings) =>
 /** Follow it with `settlePlaces`, which hands on the places. */
 export async function cancelBookings(call, bookings, cancelReason) {
   await changeState(call, bookings, { status: 'cancelled', cancelReason });
+  await releaseMoney(call, bookings, cancelReason);
   if (NOTICE_OF_REASON[cancelReason]) await notifyFamilies(call, NOTICE_OF_REASON[cancelReason], bookings);
 }
 
-/** Gives each booking its place, whether it is new or has waited: for good if it is free, or else on hold. */
-async function givePlaces(call, bookings) {
+/** Gives each booking its place, whether it is new or has waited: on hold, unless it is free or has a way to pay. */
+export async function givePlaces(call, bookings) {
   const free = bookings.filter(({ price }) => price === 0);
   const owing = bookings.filter(({ price }) => price > 0);
-  return [...(await confirmBookings(call, free, 'free')), ...(await holdPlaces(call, owing))];
+  const { byPass, direct, unpaid } = await applyChosenPayment(call, owing);
+  return [
+    ...(await confirmBookings(call, free, 'free')),
+    ...(await confirmBookings(call, byPass, 'pass')),
+    ...(await confirmBookings(call, direct, 'payment')),
+    ...(await holdPlaces(call, unpaid)),
+  ];
 }
 
 export async function expireHolds(call, sessions) {

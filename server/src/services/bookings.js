@@ -5,10 +5,10 @@ import { holdActivePeople } from '../repositories/bookablePeople.js';
 import { findBooking, findBookings } from '../repositories/bookingLists.js';
 import { findStoredBooking, joinQueues } from '../repositories/bookings.js';
 import { laterRepeatIds, lockSession, lockSessions } from '../repositories/sessions.js';
+import { idsOf } from '../rows.js';
 import {
   cancelBookings,
   expireHolds,
-  idsOf,
   notifyFamilies,
   promoteWaiting,
   settlePlaces,
@@ -23,7 +23,7 @@ export function demandOwnFamily(call, bookingOrPerson) {
   if (!isOwnFamily(call, bookingOrPerson)) demand(call, 'booking.manage');
 }
 
-async function peopleToBook(call, personRefs) {
+export async function peopleToBook(call, personRefs) {
   const people = await holdActivePeople(call, personRefs);
   if (people.length < new Set(personRefs).size) throw notFound("That person isn't in this club");
   for (const person of people) demandOwnFamily(call, person);

@@ -10,6 +10,7 @@ import { inClub } from '../repositories/walls.js';
 import { writeToLog } from './clubLog.js';
 import { unusedJoinCode } from './joinCodes.js';
 import { tellClub } from './live.js';
+import { paymentMethods } from './money/methods.js';
 import { refreshPickers } from './pickers.js';
 
 const CURRENCY_FIXED = 'The currency cannot change now that the club has set a price';
@@ -27,7 +28,13 @@ export async function listMyClubs(call, query) {
 /** The club as the caller's role may see it. */
 export async function describeClub(call) {
   const { joinCode, joinByCode, platformFeeFlat, ...club } = await currentClub(call);
-  const forEveryone = { ...club, role: call.role, status: 'active', can: clubActions(call.role) };
+  const forEveryone = {
+    ...club,
+    role: call.role,
+    status: 'active',
+    can: clubActions(call.role),
+    paymentMethods: paymentMethods(call, club),
+  };
   if (!may(call, 'club.manage')) return forEveryone;
   return {
     ...forEveryone,

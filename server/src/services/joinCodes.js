@@ -10,8 +10,11 @@ const ALPHABET = 'ACDEFGHJKMNPQRTUVWXY23456789';
 
 const randomCharacter = () => ALPHABET[randomInt(ALPHABET.length)];
 
+/** A random code that people can read out and copy. */
+export const readableCode = (length) => Array.from({ length }, randomCharacter).join('');
+
 export async function unusedJoinCode(call) {
-  const code = Array.from({ length: JOIN_CODE_LENGTH }, randomCharacter).join('');
+  const code = readableCode(JOIN_CODE_LENGTH);
   const holder = await acrossClubs(call, (outside) => findClubByCode(outside, code));
   return holder ? unusedJoinCode(call) : code;
 }

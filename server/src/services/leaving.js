@@ -9,6 +9,7 @@ import {
 } from '../repositories/members.js';
 import { inClub } from '../repositories/walls.js';
 import { logMemberChange } from './clubLog.js';
+import { dropPurchases } from './money/holdings.js';
 import { notify } from './notify.js';
 import { refreshInvitees, refreshPickers } from './pickers.js';
 import { announceRole, giveUpSeat, takeTurn } from './seats.js';
@@ -17,6 +18,7 @@ import { withdrawFromSessions } from './withdrawals.js';
 async function letGo(call, personRefs) {
   await changeMembers(call, personRefs, { status: 'left' });
   await withdrawFromSessions(call, personRefs);
+  await dropPurchases(call, personRefs);
 }
 
 async function closeClub(call) {

@@ -21,6 +21,7 @@ const forCommittee = z.object({
 
 export const club = myClub.extend({
   paymentInstructions: out.text,
+  paymentMethods: z.array(out.text),
   refundPolicy: out.text,
   ...forCommittee.partial().shape,
 });
@@ -30,6 +31,6 @@ export const pickerRow = myClub.extend({
   guardianOnly: out.flag,
   dependants: z.array(z.object({ id: out.id, name: out.text })),
   unread: out.count,
-  unpaid: out.count.default(0),
+  unpaid: out.count,
   next: z.object({ sessionId: out.id, title: out.text, startsAt: out.instant, duty: out.flag }).nullable(),
 });

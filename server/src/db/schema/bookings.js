@@ -3,6 +3,7 @@ import { foreignKey, index, integer, text, uniqueIndex, uuid } from 'drizzle-orm
 import { clubTable, inSameClub } from './clubs.js';
 import { id, instant } from './columns.js';
 import { clubMembers } from './members.js';
+import { passes } from './money.js';
 import { mentionId } from './people.js';
 import { sessions } from './sessions.js';
 
@@ -19,6 +20,8 @@ export const bookings = clubTable(
     turn: integer().notNull(),
     status: text({ enum: ['pending_payment', 'confirmed', 'cancelled', 'waitlisted'] }).notNull(),
     paidWith: text({ enum: ['payment', 'pass', 'free'] }).notNull(),
+    // The pass that has paid, or that was chosen on the waitlist.
+    passId: uuid(),
     // The session's price when the booking was made.
     price: integer().notNull(),
     createdAt: instant().notNull(),
@@ -40,6 +43,10 @@ export const bookings = clubTable(
     index('bookings_held')
       .on(t.heldUntil)
       .where(sql`${t.heldUntil} is not null`),
+    index('bookings_by_pass')
+      .on(t.passId)
+      .where(sql`${t.passId} is not null`),
+    inSameClub('bookings_pass', t.passId, passes.id).onDelete('cascade'),
     inSameClub('bookings_person', t.personRef, clubMembers.personRef).onDelete('cascade'),
     foreignKey({
       name: 'bookings_session',

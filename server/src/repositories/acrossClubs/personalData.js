@@ -10,6 +10,7 @@ import { clubs } from '../../db/schema/clubs.js';
 import { devicePreferences, mailSubscriptions } from '../../db/schema/devices.js';
 import { invitations } from '../../db/schema/invitations.js';
 import { clubMembers } from '../../db/schema/members.js';
+import { memberships, passes, payments } from '../../db/schema/money.js';
 import { people, users } from '../../db/schema/people.js';
 import { sessions } from '../../db/schema/sessions.js';
 import { inFamily } from '../family.js';
@@ -37,6 +38,12 @@ export const SECTIONS = {
     about: attendanceRecords.takenBy,
     session: attendanceRecords.sessionId,
     fields: ['takenAt'],
+  },
+  memberships: { about: memberships.personRef, fields: ['status', 'startsOn', 'endsOn'] },
+  passes: { about: passes.personRef, fields: ['uses', 'usesLeft', 'expiresOn', 'cancelled'] },
+  payments: {
+    about: payments.userId,
+    fields: ['payerName', 'itemType', 'itemName', 'amount', 'method', 'status', 'reference', 'datedAt'],
   },
   coaching: { about: sessions.coachId, fields: ['title', 'startsAt', 'endsAt', 'venue', 'status'] },
   messages: { about: messages.authorId, session: messages.threadId, fields: ['body', 'sentAt', 'deletedAt'] },

@@ -6,6 +6,7 @@ import { clubMembers } from '../../db/schema/members.js';
 import { people } from '../../db/schema/people.js';
 import { isOpenAt } from '../invitations.js';
 import { pagedBy } from '../paging.js';
+import { unpaidTotal } from '../unpaid.js';
 import { nextSessionOf } from './nextSession.js';
 import { unreadInClub } from './unread.js';
 
@@ -40,6 +41,7 @@ export async function pageOfMyClubs({ db, user, now }, { after, limit }) {
       status,
       hasInvitation: sql`${invitations.id} is not null`,
       guardianOnly: sql`${clubMembers.guardianOnly} is true`,
+      unpaid: onceJoined(unpaidTotal(user.id, clubs.id, now), sql`0`),
       dependants: dependantsOf(user.id),
       unread: onceJoined(unreadInClub(user.id, clubs.id), sql`0`),
       next: onceJoined(nextSessionOf(user.id, clubs.id, now), sql`null`),

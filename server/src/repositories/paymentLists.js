@@ -1,0 +1,97 @@
+// Payments as people see them.
+import { and, eq, getTableColumns, gte, lt, not, or, sql } from 'drizzle-orm';
+import { clubMembers } from '../db/schema/members.js';
+import { awaitsRefund, payments } from '../db/schema/money.js';
+import { sessions } from '../db/schema/sessions.js';
+import { matching } from './memberList.js';
+import { pagedBy } from './paging.js';
+
+const newestFirst = pagedBy({ datedAt: payments.datedAt, id: payments.id }, { descending: true });
+
+const SHOWN = {
+  paid: sql`${payments.status} = 'paid'`,
+  unpaid: and(sql`${payments.status} = 'pending'`, not(payments.dropped)),
+  toRefund: awaitsRefund(payments),
+  refunded: sql`${payments.status} = 'refunded'`,
+};
+const wasTaken = or(SHOWN.paid, SHOWN.refunded);
+
+// As subqueries, these are looked up only for the rows of the page.
+const selectPayments = (db) =>
+  db
+    .select({
+      ...getTableColumns(payments),
+      personName: sql`(select name from people where people.id = payments.person_ref)`,
+      startsAt: sql`(select starts_at from sessions where sessions.id = payments.item_id)`,
+      refundDue: sql`${payments.refund} is not distinct from 'due'`,
+      refunding: sql`${SHOWN.paid} and ${payments.askAt} is not null`,
+    })
+    .from(payments);
+
+export async function findPayment({ db, clubId }, id) {
+  const [payment] = await selectPayments(db).where(and(eq(payments.id, id), eq(payments.clubId, clubId)));
+  return payment;
+}
+
+const byOrFor = (who) => sql`(${payments.userId} = ${who} or ${payments.personRef} = ${who})`;
+
+function found(search, clubId) {
+  const named = and(eq(clubMembers.clubId, clubId), matching(search, [clubMembers.sortName]));
+  return or(
+    eq(payments.reference, search.toUpperCase()),
+    byOrFor(sql`any(array(select ${clubMembers.personRef} from ${clubMembers} where ${named}))`),
+  );
+}
+
+function fitting(clubId, { userId, itemType, itemId, personRef, since, before, show, search }) {
+  const conditions = [
+    userId && eq(payments.userId, userId),
+    itemType && eq(payments.itemType, itemType),
+    itemId && eq(payments.itemId, itemId),
+    personRef && byOrFor(personRef),
+    since && gte(payments.datedAt, since),
+    before && lt(payments.datedAt, before),
+    SHOWN[show],
+    search && found(search, clubId),
+  ];
+  return and(eq(payments.clubId, clubId), ...conditions.filter(Boolean));
+}
+
+export async function pageOfPayments({ db, clubId }, { after, limit, ...filters }) {
+  const rows = await selectPayments(db)
+    .where(and(fitting(clubId, filters), newestFirst.after(after)))
+    .orderBy(...newestFirst.order)
+    .limit(limit + 1);
+  return newestFirst.page(rows, limit);
+}
+
+const latestFirst = pagedBy({ startsAt: sessions.startsAt, id: sessions.id }, { descending: true });
+
+export async function pageOfPaidSessions({ db, clubId }, { after, limit }) {
+  const hasPayments = sql`exists (select from ${payments} where ${payments.itemId} = ${sessions.id})`;
+  const rows = await db
+    .select({ id: sessions.id, title: sessions.title, startsAt: sessions.startsAt })
+    .from(sessions)
+    .where(and(eq(sessions.clubId, clubId), hasPayments, latestFirst.after(after)))
+    .orderBy(...latestFirst.order)
+    .limit(limit + 1);
+  return latestFirst.page(rows, limit);
+}
+
+const sumOf = (column, condition) => sql`coalesce(sum(${column}) filter (where ${condition}), 0)`;
+const countOf = (condition) => sql`count(*) filter (where ${condition})`;
+
+export async function sumPayments({ db, clubId }, filters) {
+  const [totals] = await db
+    .select({
+      taken: sumOf(payments.amount, wasTaken),
+      fees: sumOf(payments.fee, wasTaken),
+      refunds: sumOf(payments.amount, SHOWN.refunded),
+      unpaid: sumOf(payments.amount, SHOWN.unpaid),
+      toRefund: sumOf(payments.amount, SHOWN.toRefund),
+      counts: Object.fromEntries(Object.entries(SHOWN).map(([name, shown]) => [name, countOf(shown)])),
+    })
+    .from(payments)
+    .where(fitting(clubId, filters));
+  return { ...totals, net: totals.taken - totals.fees - totals.refunds };
+}
