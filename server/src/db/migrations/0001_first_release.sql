@@ -64,6 +64,7 @@ CREATE TABLE "bookings" (
 	"turn" integer NOT NULL,
 	"status" text NOT NULL,
 	"paid_with" text NOT NULL,
+	"pass_id" uuid,
 	"price" integer NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"held_until" timestamp with time zone,
@@ -251,6 +252,90 @@ CREATE TABLE "club_members" (
 );
 --> statement-breakpoint
 ALTER TABLE "club_members" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"person_ref" uuid NOT NULL,
+	"payment_id" uuid,
+	"plan_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"starts_on" date,
+	"ends_on" date,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "memberships_in_club" UNIQUE("id","club_id")
+);
+--> statement-breakpoint
+ALTER TABLE "memberships" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "pass_types" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"price" integer NOT NULL,
+	"uses" integer NOT NULL,
+	"valid_months" integer,
+	"retired" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "pass_types_in_club" UNIQUE("id","club_id")
+);
+--> statement-breakpoint
+ALTER TABLE "pass_types" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "passes" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"person_ref" uuid NOT NULL,
+	"payment_id" uuid,
+	"pass_type_id" uuid NOT NULL,
+	"uses" integer NOT NULL,
+	"uses_left" integer NOT NULL,
+	"expires_on" date,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "passes_in_club" UNIQUE("id","club_id"),
+	CONSTRAINT "passes_uses_left" CHECK ("passes"."uses_left" between 0 and "passes"."uses")
+);
+--> statement-breakpoint
+ALTER TABLE "passes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payments" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"payer_name" text NOT NULL,
+	"person_ref" uuid,
+	"item_type" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"item_name" text NOT NULL,
+	"months" integer,
+	"uses" integer,
+	"booking_id" uuid,
+	"amount" integer NOT NULL,
+	"fee" integer NOT NULL,
+	"method" text NOT NULL,
+	"status" text NOT NULL,
+	"dropped" boolean DEFAULT false NOT NULL,
+	"refund" text,
+	"reference" text NOT NULL,
+	"provider_ref" text,
+	"checkout_url" text,
+	"ask_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	"paid_at" timestamp with time zone,
+	"dated_at" timestamp with time zone GENERATED ALWAYS AS (coalesce(paid_at, created_at)) STORED NOT NULL,
+	"refunded_at" timestamp with time zone,
+	"refunded_by" uuid,
+	CONSTRAINT "payments_in_club" UNIQUE("id","club_id")
+);
+--> statement-breakpoint
+ALTER TABLE "payments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "plans" (
+	"club_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"price" integer NOT NULL,
+	"period_months" integer NOT NULL,
+	"retired" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "plans_in_club" UNIQUE("id","club_id")
+);
+--> statement-breakpoint
+ALTER TABLE "plans" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "outbox" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"lane" text NOT NULL,
@@ -334,6 +419,7 @@ ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_session" FOREIGN KEY
 ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_person" FOREIGN KEY ("person_ref","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_booked_by_people_id_fk" FOREIGN KEY ("booked_by") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_pass" FOREIGN KEY ("pass_id","club_id") REFERENCES "public"."passes"("id","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_person" FOREIGN KEY ("person_ref","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session" FOREIGN KEY ("session_id","club_id","starts_at") REFERENCES "public"."sessions"("id","club_id","starts_at") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -363,6 +449,20 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_club_id_clubs_id_fk" FOREI
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_people_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_members" ADD CONSTRAINT "club_members_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_members" ADD CONSTRAINT "club_members_name" FOREIGN KEY ("person_ref","sort_name") REFERENCES "public"."people"("id","sort_name") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_person" FOREIGN KEY ("person_ref","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_payment" FOREIGN KEY ("payment_id","club_id") REFERENCES "public"."payments"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_plan" FOREIGN KEY ("plan_id","club_id") REFERENCES "public"."plans"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pass_types" ADD CONSTRAINT "pass_types_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passes" ADD CONSTRAINT "passes_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passes" ADD CONSTRAINT "passes_person" FOREIGN KEY ("person_ref","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passes" ADD CONSTRAINT "passes_payment" FOREIGN KEY ("payment_id","club_id") REFERENCES "public"."payments"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passes" ADD CONSTRAINT "passes_type" FOREIGN KEY ("pass_type_id","club_id") REFERENCES "public"."pass_types"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_people_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_person_ref_people_id_fk" FOREIGN KEY ("person_ref") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_refunded_by_people_id_fk" FOREIGN KEY ("refunded_by") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_from_club_id_clubs_id_fk" FOREIGN KEY ("from_club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_push_token_id_push_tokens_id_fk" FOREIGN KEY ("push_token_id") REFERENCES "public"."push_tokens"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -388,6 +488,7 @@ CREATE INDEX "bookings_by_turn" ON "bookings" USING btree ("session_id","turn");
 CREATE INDEX "bookings_by_person" ON "bookings" USING btree ("person_ref","club_id","starts_at","session_id","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_booker" ON "bookings" USING btree ("booked_by");--> statement-breakpoint
 CREATE INDEX "bookings_held" ON "bookings" USING btree ("held_until") WHERE "bookings"."held_until" is not null;--> statement-breakpoint
+CREATE INDEX "bookings_by_pass" ON "bookings" USING btree ("pass_id") WHERE "bookings"."pass_id" is not null;--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id","club_id");--> statement-breakpoint
 CREATE INDEX "thread_readers_by_user" ON "thread_readers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "thread_readers_behind" ON "thread_readers" USING btree ("user_id","club_id") WHERE "thread_readers"."heard_to" > "thread_readers"."read_to";--> statement-breakpoint
@@ -406,6 +507,24 @@ CREATE INDEX "invitations_by_sender" ON "invitations" USING btree ("invited_by")
 CREATE INDEX "invitations_expiry" ON "invitations" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "club_members_by_name" ON "club_members" USING btree ("club_id","status","sort_name","id");--> statement-breakpoint
 CREATE INDEX "club_members_by_role" ON "club_members" USING btree ("club_id","status","role");--> statement-breakpoint
+CREATE INDEX "memberships_by_person" ON "memberships" USING btree ("person_ref","club_id");--> statement-breakpoint
+CREATE INDEX "memberships_by_payment" ON "memberships" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "pass_types_by_price" ON "pass_types" USING btree ("club_id","price","id");--> statement-breakpoint
+CREATE INDEX "passes_by_person" ON "passes" USING btree ("person_ref","club_id");--> statement-breakpoint
+CREATE INDEX "passes_by_payment" ON "passes" USING btree ("payment_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_open" ON "payments" USING btree ("person_ref","item_id") WHERE ("payments"."status" in ('created', 'pending') and not "payments"."dropped");--> statement-breakpoint
+CREATE INDEX "payments_by_date" ON "payments" USING btree ("club_id","dated_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_status" ON "payments" USING btree ("club_id","status","dated_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_type" ON "payments" USING btree ("club_id","item_type","dated_at","id");--> statement-breakpoint
+CREATE INDEX "payments_to_refund" ON "payments" USING btree ("club_id","dated_at","id") WHERE "payments"."refund" in ('due', 'undecided');--> statement-breakpoint
+CREATE INDEX "payments_by_item" ON "payments" USING btree ("item_id","dated_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_payer" ON "payments" USING btree ("user_id","club_id","dated_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_person" ON "payments" USING btree ("person_ref","item_id");--> statement-breakpoint
+CREATE INDEX "payments_by_booking" ON "payments" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "payments_by_reference" ON "payments" USING btree ("reference");--> statement-breakpoint
+CREATE INDEX "payments_by_refunder" ON "payments" USING btree ("refunded_by");--> statement-breakpoint
+CREATE INDEX "payments_to_ask" ON "payments" USING btree ("ask_at") WHERE "payments"."ask_at" is not null;--> statement-breakpoint
+CREATE INDEX "plans_by_price" ON "plans" USING btree ("club_id","price","id");--> statement-breakpoint
 CREATE INDEX "outbox_due" ON "outbox" USING btree ("lane","due_at");--> statement-breakpoint
 CREATE INDEX "outbox_user" ON "outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "outbox_email" ON "outbox" USING btree ("email") WHERE "outbox"."email" is not null;--> statement-breakpoint
@@ -430,6 +549,11 @@ CREATE POLICY "this_club" ON "clubs" AS PERMISSIVE FOR ALL TO "hatstand_club" US
 CREATE POLICY "own" ON "idempotency_keys" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("idempotency_keys"."user_id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "invitations" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("invitations"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "club_members" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("club_members"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "memberships" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("memberships"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "pass_types" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("pass_types"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "passes" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("passes"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "payments" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("payments"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "plans" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("plans"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "club_or_own_family" ON "people" AS PERMISSIVE FOR SELECT TO "hatstand_club" USING ("people"."id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid) or "people"."guardian_id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid) or exists (select from club_members where person_ref = "people"."id"));--> statement-breakpoint
 CREATE POLICY "club_or_self" ON "users" AS PERMISSIVE FOR SELECT TO "hatstand_club" USING ("users"."id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid) or exists (select from club_members where person_ref = "users"."id"));--> statement-breakpoint
 CREATE POLICY "this_club" ON "sessions" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("sessions"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));
