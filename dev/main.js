@@ -23,6 +23,8 @@ const { port, fresh, empty, folder } = program
   .parse()
   .opts();
 
+if (!Number.isInteger(port) || port < 0 || port > 65534) program.error('The port must be 0 to 65534.');
+
 function explain(error) {
   if (error.code === 'EADDRINUSE')
     program.error(`Port ${error.port} is in use. Stop what has it, or set PORT.`);
