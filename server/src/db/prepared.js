@@ -1,4 +1,4 @@
-import { is, SQL } from 'drizzle-orm';
+import { is, SQL, sql } from 'drizzle-orm';
 import { handleFor, senderOf } from './transaction.js';
 
 // A prepared Drizzle query belongs to the handle that built it. All of ours are built on this one,
@@ -35,3 +35,10 @@ export function prepared(name, query) {
     }
   };
 }
+
+/**
+ * A selection whose columns are named as its fields. Prepared as `query.getSQL()`, its rows come straight from
+ * the driver: for a page of wide rows, Drizzle's mapping takes as long as the query.
+ */
+export const named = (fields) =>
+  Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, sql`${field}`.as(name)]));

@@ -1,10 +1,9 @@
 import { and, eq, getTableColumns, gt, gte, lt, lte, sql } from 'drizzle-orm';
-import { prepared } from '../db/prepared.js';
+import { named, prepared } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
 import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
 import { inFamily } from './family.js';
-import { asJson, jsonFields } from './json.js';
 import { pagedBy } from './paging.js';
 import { earliestStart, firstOfFamily, isLive, placesLeft } from './places.js';
 
@@ -31,7 +30,7 @@ const placesOf = (db) =>
       ),
     })
     .from(bookings)
-    .where(and(eq(bookings.sessionId, sessions.id), isLive(NOW)))
+    .where(and(eq(bookings.startsAt, sessions.startsAt), eq(bookings.sessionId, sessions.id), isLive(NOW)))
     .as('places');
 
 /** The filters as a condition. `keys` are the columns, of sessions or of bookings, whose index is to be walked. */
@@ -64,7 +63,7 @@ function listQuery(db, filters) {
   const paging = filters.past ? latestFirst : soonestFirst;
   const places = placesOf(db);
   return db
-    .select(jsonFields({ ...listed, placesLeft: places.placesLeft, familyStatus: places.familyStatus }))
+    .select(named({ ...listed, placesLeft: places.placesLeft, familyStatus: places.familyStatus }))
     .from(sessions)
     .crossJoinLateral(places)
     .where(and(eq(sessions.clubId, CLUB), filters.mine ? bookedByFamily(filters) : fitting(KEYS, filters)))
@@ -80,7 +79,7 @@ function statementFor(filters) {
   if (!statements.has(name))
     statements.set(
       name,
-      prepared(name, (db) => asJson(listQuery(db, filters))),
+      prepared(name, (db) => listQuery(db, filters).getSQL()),
     );
   return statements.get(name);
 }
@@ -90,8 +89,7 @@ export async function listSessions({ db, clubId, user, now }, { limit, ...filter
   const paging = past ? latestFirst : soonestFirst;
   const [startsAt, id] = after ? paging.read(after) : [];
   const values = { clubId, userId: user.id, now, category, startsAt, id, limit };
-  const [{ rows }] = await statementFor(filters)(db, values);
-  return paging.page(rows, limit);
+  return paging.page(await statementFor(filters)(db, values), limit);
 }
 
 const inFull = prepared('session_in_full', (db) => {
