@@ -483,7 +483,7 @@ CREATE INDEX "sign_ins_last_use" ON "sign_ins" USING btree ("last_used_at");--> 
 CREATE INDEX "attendance_by_person" ON "attendance_records" USING btree ("person_ref","club_id","session_id");--> statement-breakpoint
 CREATE INDEX "attendance_by_taker" ON "attendance_records" USING btree ("taken_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_once" ON "bookings" USING btree ("session_id","person_ref") WHERE "bookings"."status" <> 'cancelled';--> statement-breakpoint
-CREATE INDEX "bookings_places" ON "bookings" USING btree ("session_id","club_id","status","held_until","person_ref") WHERE "bookings"."status" <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "bookings_places" ON "bookings" USING btree ("club_id","starts_at","session_id","status","held_until","person_ref") WHERE "bookings"."status" <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "bookings_by_turn" ON "bookings" USING btree ("session_id","turn");--> statement-breakpoint
 CREATE INDEX "bookings_by_person" ON "bookings" USING btree ("person_ref","club_id","starts_at","session_id","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_booker" ON "bookings" USING btree ("booked_by");--> statement-breakpoint

@@ -33,9 +33,9 @@ export const bookings = clubTable(
     uniqueIndex('bookings_once')
       .on(t.sessionId, t.personRef)
       .where(sql`${t.status} <> 'cancelled'`),
-    // Holds all that counting places needs, so that a list of sessions reads no booking's row.
+    // Holds all that counting places needs, in the order of a list of sessions, which then reads a few pages.
     index('bookings_places')
-      .on(t.sessionId, t.clubId, t.status, t.heldUntil, t.personRef)
+      .on(t.clubId, t.startsAt, t.sessionId, t.status, t.heldUntil, t.personRef)
       .where(sql`${t.status} <> 'cancelled'`),
     index('bookings_by_turn').on(t.sessionId, t.turn),
     index('bookings_by_person').on(t.personRef, t.clubId, t.startsAt, t.sessionId, t.id),
