@@ -129,8 +129,10 @@ test('an expired sign-in returns to Welcome and keeps the active club', async ({
   openAs,
   passTime,
 }) => {
-  const { person, choir } = await inTwoClubs(server);
-  const page = await openAs(person, `/c/${choir.id}/sessions`);
+  const { person, football, choir } = await inTwoClubs(server);
+  const page = await openAs(person, `/c/${football.id}`);
+  await switchTo(page, choir);
+  await tab(page, 'Sessions').click();
   await expect.poll(() => storedText(page)).toContain(choir.session.title);
 
   passTime({ days: 181 });

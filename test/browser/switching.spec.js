@@ -108,6 +108,25 @@ test('S3 a link waits through a reload and sign-in', async ({ server, page }) =>
   await expect(page).toHaveURL(link);
 });
 
+test('S3 a link is not lost when the stored sign-in turns out to have expired', async ({
+  server,
+  openAs,
+  passTime,
+}) => {
+  const { person, football, choir } = await inTwoClubs(server);
+  const page = await openAs(person, `/c/${football.id}`);
+  await expect(switcher(page)).toContainText(football.name);
+  await page.goto('about:blank');
+  passTime({ days: 181 });
+  const link = `/c/${choir.id}/sessions/${choir.session.id}`;
+
+  await page.goto(link);
+  await signInOnWelcome(page, person);
+
+  await expect(shown(page, choir.session.title)).toBeVisible();
+  await expect(page).toHaveURL(link);
+});
+
 test('a link into a club I am not in says so, and leaves my own club active', async ({ server, openAs }) => {
   const { football, choir } = await inTwoClubs(server);
   const page = await openAs(choir.founder, `/c/${football.id}/sessions/${football.session.id}`);

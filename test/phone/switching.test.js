@@ -1,7 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addSession } from '../support/people';
 import { inTwoClubs, removeFrom, setRole } from '../support/twoClubs';
-import { followLink, openAs, press, restart, screen, see, server, setOffline, type, waitFor } from './phone';
+import {
+  followLink,
+  openAs,
+  press,
+  restart,
+  screen,
+  see,
+  server,
+  setAppState,
+  setOffline,
+  type,
+  waitFor,
+} from './phone';
+import { callsEnded } from './support/network';
 
 const { keychain } = jest.requireMock('expo-secure-store');
 
@@ -98,4 +111,17 @@ test('a new role, and then removal, reach the open app', async () => {
   await removeFrom(choir, person);
   await see('Choose one to open');
   await waitFor(async () => expect(await storedText()).not.toContain(choir.id));
+});
+
+test('coming back from the background shows what changed without a word from the socket', async () => {
+  const { person, choir } = await inTwoClubs(server);
+  await openAs(person, `/c/${choir.id}/sessions`);
+  await untilStored(choir.session.title);
+  await setAppState('background');
+  await callsEnded();
+  await server.sql`update sessions set title = 'Evensong' where id = ${choir.session.id}`;
+
+  await setAppState('active');
+
+  await see('Evensong');
 });

@@ -1,5 +1,5 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { useAccount } from '../context/AccountContext';
+import { useAccount, useConnection } from '../context/AccountContext';
 import { CacheProvider } from '../context/CacheProvider';
 import { MyClubsProvider } from '../context/MyClubsProvider';
 import { createArrivals } from './arrivals';
@@ -10,6 +10,10 @@ import { Workers } from './Workers';
 
 function SignedIn({ userId, arrivals }) {
   const whereabouts = useWhereabouts(userId);
+  const { socket } = useConnection();
+
+  useEffect(() => socket.subscribe(() => socket.isConnected() && arrivals.signInHeld()), [socket, arrivals]);
+
   if (!whereabouts) return <Splash />;
   return (
     <Stage stage="account" arrivals={arrivals} whereabouts={whereabouts}>
@@ -19,11 +23,14 @@ function SignedIn({ userId, arrivals }) {
 }
 
 export function Navigation() {
-  const { ready, user } = useAccount();
+  const { ready, user, expired } = useAccount();
   const [arrivals] = useState(createArrivals);
   const started = useSyncExternalStore(arrivals.subscribe, arrivals.hasStarted);
 
   useEffect(() => arrivals.start(), [arrivals]);
+  useEffect(() => {
+    if (expired) arrivals.signInExpired();
+  }, [expired, arrivals]);
 
   // The keys see to it that no screen, and nothing typed into one, outlives the person it was for.
   if (!ready || !started) return <Splash />;

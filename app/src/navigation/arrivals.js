@@ -11,6 +11,8 @@ export function createArrivals() {
   const { subscribe, tell } = createListeners();
   let waiting = readInTab(WAITING);
   let passing = null;
+  // The app opens a link before the server has said whether the stored sign-in is still good.
+  let openedOnTrust = null;
   let started = false;
 
   function keepWaiting(address) {
@@ -43,7 +45,17 @@ export function createArrivals() {
 
     markOpened(stage) {
       passing = null;
-      if (stage === 'account') keepWaiting(null);
+      if (stage !== 'account') return;
+      openedOnTrust = waiting;
+      keepWaiting(null);
+    },
+
+    signInHeld() {
+      openedOnTrust = null;
+    },
+
+    signInExpired() {
+      if (openedOnTrust) arrive(openedOnTrust);
     },
   };
 }
