@@ -7,12 +7,13 @@ import { useQueryState } from './useQueryState';
  * not-found state. Saved data gets the offline bar. It goes around a Screen or inside one.
  * - `query` may be an array, and `children` is then called with each one's data in turn.
  * - `compact` suits one part of a page: small states, and no offline bar.
+ * - `around(state)` draws a page around those states, for whatever is of use without the data.
  */
-export function Loaded({ query, compact, children }) {
+export function Loaded({ query, compact, around, children }) {
   const queries = [query].flat();
   const barAbove = useContext(OfflineShown);
   const { instead, bar } = useQueryState(queries, { compact });
-  if (instead) return instead;
+  if (instead) return around ? around(instead) : instead;
   return (
     <>
       {!compact && bar}

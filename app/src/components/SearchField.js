@@ -29,11 +29,15 @@ export function SearchField({ label = 'Search', value, onChange, ...rest }) {
   );
 }
 
+// Unicode does not split these into a plain letter and an accent.
+const UNSPLIT = { ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
+
 const folded = (text) =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[øłđı]/g, (letter) => UNSPLIT[letter]);
 
 /** Whether `text` holds every word typed, whatever the case, accents and apostrophes. */
 export function matchesSearch(text, typed) {

@@ -40,7 +40,7 @@ export function AccountProvider({ children }) {
  */
 export const useAccount = () => useContext(Account);
 
-/** The signed-in person's `{ userId, request, caches, socket }`, for work that no query hook covers. */
+/** The signed-in person's `{ userId, request, caches, socket, marks }`, for work that no query hook covers. */
 export const useConnection = () => useContext(Connection);
 
 /** While `message` is set, signing out shows it and asks first. */

@@ -8,6 +8,7 @@ import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { useClub, useClubs } from '../context/ClubContext';
 import { ClubPickerSheet } from '../screens/picker/ClubPickerSheet';
+import { UnsentButton } from '../screens/register/unsent';
 import { colours, radius, space } from '../theme';
 import { HeaderBar } from './HeaderBar';
 import { ProfileButton } from './ProfileButton';
@@ -44,6 +45,7 @@ export function ClubHeader() {
     <>
       <HeaderBar>
         <Switcher onPress={() => setPicking(true)} />
+        <UnsentButton />
         <ProfileButton />
       </HeaderBar>
       {picking && <ClubPickerSheet onClose={() => setPicking(false)} />}

@@ -1,4 +1,5 @@
 import { LiveUpdates } from '../context/LiveUpdates';
+import { RegisterWorker } from '../screens/register/RegisterWorker';
 import { Pushes } from './Pushes';
 
 /**
@@ -10,6 +11,7 @@ export function Workers() {
     <>
       <LiveUpdates />
       <Pushes />
+      <RegisterWorker />
     </>
   );
 }

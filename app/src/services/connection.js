@@ -3,16 +3,18 @@ import { CallError } from '../utils/http';
 import { accountService } from './accountService';
 import { createAttempts } from './attempts';
 import { createCaches } from './caches';
+import { createMarkQueue } from './markQueue';
 import { createSocket } from './socket';
 
 const SIGNED_OUT = { status: 401, code: 'signed_out', message: 'Sign in again to carry on.' };
 
 /**
- * All that one person has open to the server: their token, calls, socket and caches.
+ * All that one person has open to the server: their token, calls, socket, caches and queue of marks.
  * Once closed it sends nothing more, so work that outlives a sign-in never goes out as the next person.
  */
 export function createConnection({ userId, refresh }) {
   const caches = createCaches(userId);
+  const marks = createMarkQueue(userId);
   let token = null;
   let renewal = null;
   let closed = false;
@@ -58,12 +60,13 @@ export function createConnection({ userId, refresh }) {
     request,
     attempt: createAttempts(request),
     caches,
+    marks,
     socket,
     takeToken: (granted) => (token = granted),
     close() {
       closed = true;
       socket.stop();
-      return caches.wipe();
+      return Promise.all([caches.wipe(), marks.close()]);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '#rules/limits.js';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useConnection } from '../context/AccountContext';
 import { useClub } from '../context/ClubContext';
@@ -66,4 +67,16 @@ export async function prefetch(connection, clubId, read) {
   await restoring;
   const options = optionsFor(connection, clubId, read);
   await (read.list ? client.prefetchInfiniteQuery(options) : client.prefetchQuery(options));
+}
+
+/** All the items of a list, for a query that is no use with only some of them. */
+export async function readEveryPage(request, { params, ...read }) {
+  const items = [];
+  let after;
+  do {
+    const page = await request({ ...read, params: { ...params, after, limit: LIMITS.page } });
+    items.push(...page.items);
+    after = page.next;
+  } while (after);
+  return items;
 }

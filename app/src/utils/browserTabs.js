@@ -15,3 +15,5 @@ export const writeInTab = () => {};
 export const clearTab = () => {};
 
 export const askBeforeClosing = () => () => {};
+
+export const onStoredByOtherTab = () => () => {};

@@ -27,3 +27,10 @@ export function askBeforeClosing() {
   window.addEventListener('beforeunload', ask);
   return () => window.removeEventListener('beforeunload', ask);
 }
+
+/** Calls the listener when another tab writes or removes a stored value whose key has this prefix. */
+export function onStoredByOtherTab(prefix, listener) {
+  const hear = ({ key }) => key?.startsWith(prefix) && listener();
+  window.addEventListener('storage', hear);
+  return () => window.removeEventListener('storage', hear);
+}

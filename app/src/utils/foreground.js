@@ -9,3 +9,5 @@ focusManager.setEventListener((setFocused) => {
 
 /** Calls the listener whenever the app comes back from the background, and gives a function that stops it. */
 export const onForeground = (listener) => focusManager.subscribe((focused) => focused && listener());
+
+export const onBackground = (listener) => focusManager.subscribe((focused) => focused || listener());

@@ -5,6 +5,8 @@ import { useClub } from '../../context/ClubContext';
 import { useNextBookings } from '../../services/bookings';
 import { NEXT_SESSIONS, useSessions } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
+import { TodaysRegisters } from '../register/TodaysRegisters';
+import { RefusedBanner } from '../register/unsent';
 import { ComingUp } from './ComingUp';
 import { FirstSteps } from './FirstSteps';
 import { Greeting } from './Greeting';
@@ -15,11 +17,24 @@ export function Home() {
   const { id, can } = useClub();
   const { caches } = useConnection();
   const now = useNow();
+  const registers = can.includes('register.take') && <TodaysRegisters now={now} />;
+  // The device has these even in a club that it has never opened.
+  const withRegisters = (state) => (
+    <Screen>
+      {registers}
+      {state}
+    </Screen>
+  );
 
   return (
-    <Loaded query={[useNextBookings(), useSessions(NEXT_SESSIONS.params)]}>
+    <Loaded
+      query={[useNextBookings(), useSessions(NEXT_SESSIONS.params)]}
+      around={registers && withRegisters}
+    >
       {(bookings, sessions) => (
         <Screen hero={<Greeting now={now} />} onRefresh={() => caches.refetch({ clubId: id })}>
+          <RefusedBanner />
+          {registers}
           {can.includes('club.manage') && <FirstSteps />}
           {can.includes('register.take') && <NextDuties now={now} />}
           {sessions.length > 0 && <NextBookings bookings={bookings} now={now} />}

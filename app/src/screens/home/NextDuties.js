@@ -1,5 +1,7 @@
+import { localDay } from '#rules/dates.js';
 import { Loaded } from '../../components/Loaded';
 import { Pill } from '../../components/Pill';
+import { useClub } from '../../context/ClubContext';
 import { useSessions } from '../../services/sessions';
 import { ChangedPill, Pills } from '../sessions/pills';
 import { takeUp } from '../sessions/words';
@@ -22,13 +24,16 @@ function Duties({ duties, now }) {
   );
 }
 
+/** Today's are not among them: each of those has a card of its own, with its register. */
 export function NextDuties({ now }) {
+  const { timeZone } = useClub();
+  const isAfterToday = ({ startsAt }) => localDay(startsAt, timeZone) > localDay(now, timeZone);
   const query = useSessions({ coaching: true, goingAhead: true, limit: 3 });
   // Most of a committee coach nothing, so no room is kept for duties while they load.
   if (query.isPending) return null;
   return (
     <Loaded compact query={query}>
-      {(duties) => <Duties duties={duties} now={now} />}
+      {(duties) => <Duties duties={duties.filter(isAfterToday)} now={now} />}
     </Loaded>
   );
 }

@@ -4,6 +4,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useClubs } from '../../context/ClubContext';
 import { useOpen } from '../../navigation/useOpen';
+import { RefusedBanner } from '../register/unsent';
 import { AgendaRow } from './AgendaRow';
 import { ClubRow } from './ClubRow';
 import { InvitationRow } from './InvitationRow';
@@ -22,6 +23,7 @@ export function ClubPicker() {
       <Loaded query={query}>
         {() => (
           <>
+            <RefusedBanner />
             <PickerIntro clubCount={clubs.length} invited={invitations.length > 0} />
             {clubs.length > 0 && (
               <Card rows>

@@ -9,6 +9,7 @@ import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { space } from '../../theme';
+import { UnsentPills } from '../register/unsent';
 
 function whoIsIn({ role, dependants, guardianOnly }) {
   const children = dependants.map((child) => child.name).join(', ');
@@ -48,6 +49,7 @@ export function ClubRow({ club, selected, onPress }) {
           style={styles.pill}
         />
       )}
+      <UnsentPills clubId={club.id} style={styles.pill} />
     </Row>
   );
 }

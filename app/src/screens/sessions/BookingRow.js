@@ -3,16 +3,18 @@ import { Initials } from '../../components/Initials';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { useClub } from '../../context/ClubContext';
+import { MARK_LOOKS } from '../register/words';
 import { BookingPill, Pills } from './pills';
 
 /** A person, and how their booking stands. Other props go to Row. */
 export function BookingRow({ booking, ...row }) {
   const { timeZone } = useClub();
-  const { personRef, name, heldUntil } = booking;
+  const { personRef, name, heldUntil, mark } = booking;
   return (
     <Row left={<Initials round id={personRef} name={name} />} title={name} {...row}>
       <Pills>
         <BookingPill booking={booking} />
+        {mark && <Pill {...MARK_LOOKS[mark]} label={`Marked ${mark}`} />}
         {heldUntil && <Pill tone="quiet" label={`Held until ${formatTime(heldUntil, timeZone)}`} />}
       </Pills>
     </Row>

@@ -36,15 +36,10 @@ function MemberRow({ member, added, onPick, needsNetwork }) {
   );
 }
 
-/**
- * Finds people in the club, and stays open so that several can be picked. Mount it to open it.
- * `added` is a Set of the personRefs that cannot be picked again. Other props go to Sheet.
- */
-export function MemberSearchSheet({ added, onPick, needsNetwork, ...sheet }) {
-  const [typed, setTyped] = useState('');
-  const found = useMemberSearch({ status: 'active' }, typed);
+/** MemberSearchSheet, for a caller that does its own search. `found` is a List's `query` and `items`. */
+export function PeopleSheet({ typed, onType, found, added, onPick, needsNetwork, ...sheet }) {
   const search = (
-    <SearchField label="Search people" maxLength={LIMITS.name} value={typed} onChange={setTyped} />
+    <SearchField label="Search people" maxLength={LIMITS.name} value={typed} onChange={onType} />
   );
 
   return (
@@ -52,6 +47,7 @@ export function MemberSearchSheet({ added, onPick, needsNetwork, ...sheet }) {
       <List
         plain
         {...found}
+        keyOf={({ personRef }) => personRef}
         empty={NO_MATCH}
         renderItem={(member) => (
           <MemberRow
@@ -64,4 +60,14 @@ export function MemberSearchSheet({ added, onPick, needsNetwork, ...sheet }) {
       />
     </Sheet>
   );
+}
+
+/**
+ * Finds people in the club, and stays open so that several can be picked. Mount it to open it.
+ * `added` is a Set of the personRefs that cannot be picked again. Other props go to Sheet.
+ */
+export function MemberSearchSheet(sheet) {
+  const [typed, setTyped] = useState('');
+  const found = useMemberSearch({ status: 'active' }, typed);
+  return <PeopleSheet typed={typed} onType={setTyped} found={found} {...sheet} />;
 }

@@ -2,9 +2,11 @@ import { useLayoutEffect } from 'react';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { useClub } from '../../context/ClubContext';
 import { useSession } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
 import { ClashWarning } from '../agenda/ClashWarning';
+import { RegisterCard, TakeRegister } from '../register/TakeRegister';
 import { AttendeeChoice } from './detail/AttendeeChoice';
 import { BookBar } from './detail/BookBar';
 import { Confirmation } from './detail/Confirmation';
@@ -38,6 +40,9 @@ function SessionPage({ navigation, session, onRefresh }) {
       onRefresh={onRefresh}
     >
       <SessionNotice session={session} now={now} />
+      {session.can.includes('register.take') && session.status !== 'cancelled' && (
+        <TakeRegister sessionId={session.id} />
+      )}
       <FamilyBookings session={session} now={now} />
       {draft.candidates.length > 0 && <ClashWarning sessionId={session.id} everyWeek={draft.everyWeek} />}
       <AttendeeChoice session={session} draft={draft} />
@@ -50,8 +55,15 @@ function SessionPage({ navigation, session, onRefresh }) {
 
 export function SessionDetail({ navigation, route }) {
   const query = useSession(route.params.sessionId);
+  const offersRegister = useClub().can.includes('register.take') && (query.isPaused || query.isError);
+  const withRegister = (state) => (
+    <Screen>
+      <RegisterCard sessionId={route.params.sessionId} />
+      {state}
+    </Screen>
+  );
   return (
-    <Loaded query={query}>
+    <Loaded query={query} around={offersRegister && withRegister}>
       {(session) => (
         <SessionPage key={session.id} navigation={navigation} session={session} onRefresh={query.refetch} />
       )}
