@@ -37,6 +37,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
 jest.mock('expo-crypto', () => require('node:crypto'));
 
 jest.mock('expo-constants', () => ({
