@@ -4,8 +4,18 @@ import { handleFor, senderOf } from './transaction.js';
 // A prepared Drizzle query belongs to the handle that built it. All of ours are built on this one,
 // which lends each the caller's connection for just the synchronous moment in which it is sent.
 let borrowed = null;
-const builder = handleFor((query, values) => borrowed(query, values));
+const builder = handleFor(({ name, text }, values) => borrowed({ name, text, rowMode: 'array' }, values));
 let count = 0;
+
+// The driver can do this too, but each of its results has a new hidden class, which slows all that reads them.
+function keyedByColumn({ fields, rows }) {
+  const names = fields.map(({ name }) => name);
+  return rows.map((values) => {
+    const row = {};
+    for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    return row;
+  });
+}
 
 function compile(name, query) {
   if (!is(query, SQL)) {
@@ -13,7 +23,7 @@ function compile(name, query) {
     return (values) => statement.execute(values);
   }
   const statement = builder._.session.prepareQuery(builder.execute(query).getQuery(), undefined, name, false);
-  return async (values) => (await statement.execute(values)).rows;
+  return (values) => statement.execute(values).then(keyedByColumn);
 }
 
 /**
