@@ -13,6 +13,11 @@ const NOW = sql.placeholder('now');
 const ROWS = sql`${sql.placeholder('limit')}::int + 1`;
 
 const KEYS = { startsAt: sessions.startsAt, id: sessions.id };
+// For a few sessions picked by id. The planner would otherwise walk the club's history to save sorting them.
+const UNINDEXED_KEYS = {
+  ...KEYS,
+  startsAt: [sql`${sessions.startsAt} + interval '0'`, sessions.startsAt.getSQLType()],
+};
 const soonestFirst = pagedBy(KEYS);
 const latestFirst = pagedBy(KEYS, { descending: true });
 const byName = pagedBy({ name: sessions.category });
@@ -60,7 +65,7 @@ function bookedByFamily(filters) {
 
 // As a subquery, the limit is hidden from the planner, which then settles on one plan and keeps it.
 function listQuery(db, filters) {
-  const paging = filters.past ? latestFirst : soonestFirst;
+  const paging = pagedBy(filters.mine ? UNINDEXED_KEYS : KEYS, { descending: filters.past });
   const places = placesOf(db);
   return db
     .select(named({ ...listed, placesLeft: places.placesLeft, familyStatus: places.familyStatus }))
