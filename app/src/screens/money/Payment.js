@@ -1,0 +1,77 @@
+import { formatDay, toLocal } from '#rules/dates.js';
+import { formatMoney } from '#rules/money.js';
+import { METHOD_NAMES, standingOf } from '#rules/payments.js';
+import { Card } from '../../components/Card';
+import { Loaded } from '../../components/Loaded';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useAccount } from '../../context/AccountContext';
+import { useClubDetails } from '../../services/clubs';
+import { usePayment } from '../../services/payments';
+import { ItemHero } from './ItemHero';
+import { Particulars } from './Particulars';
+import { HowToPay } from './payment/HowToPay';
+import { Outcome } from './payment/Outcome';
+import { PayerAction, usePayerOptions } from './payment/PayerActions';
+import { useTreasurerTools } from './payment/useTreasurerTools';
+import { RefundPolicy } from './RefundPolicy';
+
+function linesOf(payment, { name, can, currency, timeZone }) {
+  function when(instant) {
+    const { day, time } = toLocal(instant, timeZone);
+    return `${formatDay(day)}, ${time}`;
+  }
+  const showsFee = can.includes('payment.manage') && payment.paidAt && payment.fee > 0;
+  return {
+    For: payment.personName,
+    Payer: payment.payerName,
+    Club: name,
+    Method: METHOD_NAMES[payment.method],
+    [payment.paidAt ? 'Paid on' : 'Started on']: when(payment.datedAt),
+    'Refunded on': payment.refundedAt && when(payment.refundedAt),
+    Reference: payment.reference,
+    "Club's fee": showsFee && formatMoney(payment.fee, currency),
+  };
+}
+
+function Options({ title, options }) {
+  if (options.length === 0) return null;
+  return (
+    <Section title={title}>
+      <Card rows>
+        {options.map((option) => (
+          <Row needsNetwork key={option.title} chevron={false} {...option} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function PaymentPage({ payment, club, onRefresh }) {
+  const isOwn = useAccount().user.id === payment.userId;
+  const payerOptions = usePayerOptions(payment);
+  const toolsFor = useTreasurerTools();
+  const standing = standingOf(payment);
+
+  return (
+    <Screen hero={<ItemHero item={payment} />} footer={isOwn && <PayerAction payment={payment} />} onRefresh={onRefresh}>
+      <Outcome payment={payment} />
+      {isOwn && standing === 'unpaid' && <HowToPay club={club} reference={payment.reference} />}
+      {standing === 'undecided' && <RefundPolicy club={club} />}
+      <Options title="For the committee" options={toolsFor(payment)} />
+      <Particulars lines={linesOf(payment, club)} />
+      {isOwn && <Options title="Changed your mind?" options={payerOptions} />}
+    </Screen>
+  );
+}
+
+/** Checkout's result, a receipt, and where committee records or refunds. */
+export function Payment({ route }) {
+  const query = usePayment(route.params.paymentId);
+  return (
+    <Loaded query={[query, useClubDetails()]}>
+      {(payment, club) => <PaymentPage payment={payment} club={club} onRefresh={query.refetch} />}
+    </Loaded>
+  );
+}

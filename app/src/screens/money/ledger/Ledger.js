@@ -1,0 +1,68 @@
+import { dayHeading, localDay } from '#rules/dates.js';
+import { itemLine, METHOD_NAMES, standingOf } from '#rules/payments.js';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Initials } from '../../../components/Initials';
+import { List } from '../../../components/List';
+import { useClub } from '../../../context/ClubContext';
+import { usePayments } from '../../../services/payments';
+import { space } from '../../../theme';
+import { useNow } from '../../../utils/useNow';
+import { dotted } from '../../sessions/words';
+import { useTreasurerTools } from '../payment/useTreasurerTools';
+import { PaymentRow } from '../PaymentRow';
+
+const WAITS_ON_COMMITTEE = ['unpaid', 'due', 'undecided'];
+
+const NO_MATCH = { icon: 'magnify', title: 'No payments match', message: 'Try other dates, or fewer filters.' };
+const NONE = {
+  all: { icon: 'cash-check', title: 'No payments yet', message: 'Give a session a price, or set up a plan or a pass.' },
+  unpaid: { icon: 'check-bold', title: 'Nothing is unpaid', message: 'See No membership for who has yet to join a plan.' },
+  toRefund: { icon: 'check-bold', title: 'No refunds to settle', message: 'A paid booking is listed here if it is cancelled.' },
+};
+
+function LedgerRow({ payment, tool }) {
+  const { timeZone } = useClub();
+  const { id, personRef, personName, payerName, method, reference } = payment;
+  const name = personName ?? payerName;
+  return (
+    <>
+      <PaymentRow
+        payment={payment}
+        left={<Initials round id={personRef ?? id} name={name} />}
+        title={name}
+        subtitle={itemLine(payment, timeZone)}
+        note={dotted(method === 'card' ? METHOD_NAMES.card : reference, name !== payerName && payerName)}
+      />
+      {tool && (
+        <View style={styles.tool}>
+          <Button small needsNetwork kind="secondary" icon={tool.icon} label={tool.title} spokenLabel={`${tool.title}: ${name}`} onPress={tool.onPress} />
+        </View>
+      )}
+    </>
+  );
+}
+
+/** The club's payments that fit the `filters`, by day. One that waits on committee has its next step under it. */
+export function Ledger({ filters, show, options, header }) {
+  const { timeZone } = useClub();
+  const today = localDay(useNow(), timeZone);
+  const toolsFor = useTreasurerTools();
+  const isFiltered = Object.values(filters).some(Boolean);
+  return (
+    <List
+      rows
+      query={usePayments({ ...filters, show }, options)}
+      header={header}
+      sectionOf={({ datedAt }) => dayHeading(localDay(datedAt, timeZone), today)}
+      renderItem={(payment) => (
+        <LedgerRow payment={payment} tool={WAITS_ON_COMMITTEE.includes(standingOf(payment)) && toolsFor(payment)[0]} />
+      )}
+      empty={{ compact: true, ...((!isFiltered && NONE[show ?? 'all']) || NO_MATCH) }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tool: { alignItems: 'flex-end', paddingHorizontal: space.card, paddingBottom: space.md },
+});

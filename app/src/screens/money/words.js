@@ -1,0 +1,15 @@
+import { counted, dotted } from '../sessions/words';
+
+export const ITEM_ICONS = {
+  session: 'calendar-outline',
+  membership: 'card-account-details-outline',
+  pass: 'ticket-confirmation-outline',
+};
+
+export const METHOD_ICONS = { card: 'credit-card-outline', direct: 'bank-outline' };
+
+/** 12 months, for a plan. 10 uses · valid for 6 months, for a pass type. */
+export const termsOf = ({ periodMonths, uses, validMonths }) =>
+  periodMonths
+    ? counted(periodMonths, 'month')
+    : dotted(counted(uses, 'use'), validMonths && `valid for ${counted(validMonths, 'month')}`);
