@@ -24,7 +24,7 @@ export function noSamplesYet(server) {
 }
 
 /**
- * Fills a server, `{ url, clock, mailbox, sweep }`, through its API. Each file in samples/ runs after those
+ * Fills a server, `{ url, clock, mailbox, cards, sweep }`, through its API. Each file in samples/ runs after those
  * that its `after` names. It is handed all that is made so far, and what it gives is added to that.
  */
 export async function fillSamples(server) {

@@ -5,6 +5,7 @@ import { readSettings } from '../server/src/settings.js';
 import { movableClock } from '../test/support/clock.js';
 import { startGateway } from '../test/support/gateway.js';
 import { startMailbox } from '../test/support/mailbox.js';
+import { startCardProvider } from './cards/provider.js';
 import { fillSamples, SAMPLE_ENV } from './fillSamples.js';
 import { startInbox } from './inbox/inbox.js';
 
@@ -36,9 +37,11 @@ export async function startDev({ port, folder, webAppDir, fresh, withSamples }) 
   const isNew = fresh || !existsSync(readyMark);
   if (isNew) rmSync(folder, { recursive: true, force: true });
 
+  const cards = await startCardProvider({ keptIn: join(folder, 'charges.json') });
   const clock = movableClock();
   const settings = readSettings({
     ...SAMPLE_ENV,
+    ...cards.env,
     PORT: String(port),
     DATA_DIR: join(folder, 'data'),
     SMTP_URL: mailbox.url,
@@ -51,7 +54,7 @@ export async function startDev({ port, folder, webAppDir, fresh, withSamples }) 
 
   if (isNew && withSamples) {
     console.log('Making the sample clubs');
-    await fillSamples({ url, clock, mailbox, sweep });
+    await fillSamples({ url, clock, mailbox, cards, sweep });
     await sweep();
     mailbox.all.splice(0);
     gateway.all.splice(0);
@@ -63,7 +66,7 @@ export async function startDev({ port, folder, webAppDir, fresh, withSamples }) 
     inboxUrl: inbox.url,
     async stop() {
       await stop();
-      await Promise.all([inbox.stop(), mailbox.stop(), gateway.stop()]);
+      await Promise.all([inbox.stop(), mailbox.stop(), gateway.stop(), cards.stop()]);
     },
   };
 }

@@ -1,6 +1,6 @@
 // A card provider that takes no money. Like a real one, it lives outside the server and has its own page.
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import express from 'express';
@@ -21,9 +21,13 @@ function writeAdapter(folder, url) {
  * Give `env` to a server. A payment is pending until someone chooses on its page, or calls `settle`.
  * `behave(club, how)` changes that for one club: paid and failed answer at once, down refuses every call,
  * and silent takes the money or makes the refund but never answers.
+ * With `keptIn`, a file, its charges outlive a restart.
  */
-export async function startCardProvider() {
-  const charges = new Map();
+export async function startCardProvider({ keptIn } = {}) {
+  const charges = new Map(keptIn && existsSync(keptIn) ? JSON.parse(readFileSync(keptIn)) : []);
+  const keep = () => keptIn && writeFileSync(keptIn, JSON.stringify([...charges]));
+  // Their pages were on another port.
+  for (const charge of charges.values()) settle(charge, 'failed');
   const behaviours = new Map();
   const app = express().use(express.json(), express.urlencoded());
   const listener = app.listen(0, '127.0.0.1');
@@ -34,12 +38,14 @@ export async function startCardProvider() {
   function settle({ id }, status) {
     const charge = charges.get(id);
     if (charge.status === 'pending') charge.status = status;
+    keep();
   }
 
   function answer(response, { clubId }, work) {
     const how = behaviours.get(clubId) ?? 'pending';
     if (how === 'down') return response.sendStatus(503);
     const reply = work(how === 'silent' ? 'paid' : how);
+    keep();
     if (how !== 'silent') response.json(reply);
   }
 

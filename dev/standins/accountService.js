@@ -26,11 +26,14 @@ const clubs = [
   can: clubActions(club.role),
   unread: 0,
   unpaid: 0,
+  paymentMethods: [],
   next: null,
   dependants: [],
   hasInvitation: false,
   guardianOnly: false,
 }));
+
+const NO_MONEY = { taken: 0, fees: 0, refunds: 0, net: 0, unpaid: 0, toRefund: 0, counts: {} };
 
 const REFUSALS = {
   401: { code: 'not_signed_in', message: 'Sign in again to carry on.' },
@@ -67,6 +70,7 @@ export const accountService = {
     if (refusing === 401 || (refusing === 403 && clubId)) throw refusal(refusing);
     if (method !== 'GET') throw refusal(409);
     if (path === '/me') return user;
+    if (path === '/payments/totals') return NO_MONEY;
     if (path === '/club') return clubs.find((club) => club.id === clubId);
     return { items: path === '/clubs' ? clubs : [], next: null };
   },

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { collectComplaints } from '../support/complaints.js';
-import { startServerWithGateway } from '../support/notifications.js';
+import { startServerWithStandIns } from '../support/standIns.js';
 
 export { expect };
 
@@ -31,7 +31,7 @@ export const test = base.extend({
 
   server: [
     async ({ serverEnv }, use) => {
-      const server = await startServerWithGateway({ env: serverEnv });
+      const server = await startServerWithStandIns({ env: serverEnv });
       await use(server);
       await server.stop();
     },

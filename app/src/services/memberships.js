@@ -21,7 +21,9 @@ export const useOffers = (itemType, params) => useRead(inOnePage(OFFER_PATHS[ite
 /** Creates a plan or a pass type or, given its `id`, changes it. */
 export const useSaveOffer = (itemType) =>
   useClubMutation(({ id, ...body }) =>
-    id ? { method: 'PATCH', path: `${OFFER_PATHS[itemType]}/${id}`, body } : { path: OFFER_PATHS[itemType], body },
+    id
+      ? { method: 'PATCH', path: `${OFFER_PATHS[itemType]}/${id}`, body }
+      : { path: OFFER_PATHS[itemType], body },
   );
 
 export const useNonMembers = (params, options) => useClubList('/memberships/missing', { params, ...options });

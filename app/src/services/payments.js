@@ -13,6 +13,12 @@ export const MY_PAYMENTS = { path: '/payments', params: { mine: true }, list: tr
 /** The part of a payment, an unpaid item or a route's params that names what is bought, and for whom. */
 export const purchaseOf = ({ itemType, itemId, personRef }) => ({ itemType, itemId, personRef });
 
+export const purchaseFor = ({ sessionId, personRef }) => ({
+  itemType: 'session',
+  itemId: sessionId,
+  personRef,
+});
+
 export const useUnpaid = () => useClubList(UNPAID.path);
 
 export const usePayments = (params, options) => useClubList('/payments', { params, ...options });
@@ -22,7 +28,8 @@ export const useTotals = (params, options) => useClubQuery('/payments/totals', {
 export const usePaidSessions = (params) => useClubList('/payments/sessions', { params });
 
 // A price or a hold from an earlier visit would mislead.
-export const useCheckout = (params) => useClubQuery('/payments/checkout', { params, store: 'never', gcTime: 0 });
+export const useCheckout = (params) =>
+  useClubQuery('/payments/checkout', { params, store: 'never', gcTime: 0 });
 
 export const usePayment = (id) =>
   useClubQuery(`/payments/${encodeURIComponent(id)}`, {
@@ -54,5 +61,6 @@ export const useRecordPurchase = () => useClubMutation((body) => ({ path: '/paym
 export function useExportPayments() {
   const download = useDownload();
   const clubId = useClub().id;
-  return (params) => download({ clubId, path: '/payments/export', params, name: 'payments.csv', type: 'text/csv' });
+  return (params) =>
+    download({ clubId, path: '/payments/export', params, name: 'payments.csv', type: 'text/csv' });
 }

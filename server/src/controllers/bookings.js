@@ -11,6 +11,7 @@ const attendee = z.object({
   personRef: out.id,
   name: out.text,
   status: out.text,
+  price: out.count,
   heldUntil: out.instant.nullable(),
   position: out.count.nullable(),
 });
@@ -19,7 +20,6 @@ export const booking = attendee.extend({
   sessionId: out.id,
   bookedBy: out.id.nullable(),
   paidWith: out.text,
-  price: out.count,
   createdAt: out.instant,
   cancelReason: out.text.nullable(),
   title: out.text,

@@ -99,9 +99,9 @@ export const familyBookingsOn = ({ db, user, now }, sessionId) =>
 
 /** Who has a place on a session and who waits for one, in the order that they booked. */
 export async function listAttendees({ db, now }, sessionId, { after, limit }) {
-  const { id, personRef, status, heldUntil, turn } = bookings;
+  const { id, personRef, status, price, heldUntil, turn } = bookings;
   const rows = await db
-    .select({ id, personRef, name: people.name, status, heldUntil, position, turn })
+    .select({ id, personRef, name: people.name, status, price, heldUntil, position, turn })
     .from(bookings)
     .innerJoin(people, eq(people.id, personRef))
     .where(and(eq(bookings.sessionId, sessionId), isLive(now), byTurn.after(after)))

@@ -5,6 +5,8 @@ import { useClub } from '../../context/ClubContext';
 import { useNextBookings } from '../../services/bookings';
 import { NEXT_SESSIONS, useSessions } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
+import { MoneyNotices } from '../money/MoneyNotices';
+import { UnpaidItems } from '../money/UnpaidItems';
 import { TodaysRegisters } from '../register/TodaysRegisters';
 import { RefusedBanner } from '../register/unsent';
 import { ComingUp } from './ComingUp';
@@ -37,6 +39,8 @@ export function Home() {
           {registers}
           {can.includes('club.manage') && <FirstSteps />}
           {can.includes('register.take') && <NextDuties now={now} />}
+          <UnpaidItems />
+          <MoneyNotices now={now} />
           {sessions.length > 0 && <NextBookings bookings={bookings} now={now} />}
           <ComingUp sessions={sessions} bookings={bookings} now={now} />
         </Screen>

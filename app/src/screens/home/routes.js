@@ -1,4 +1,6 @@
 import { NEXT_BOOKINGS } from '../../services/bookings';
+import { MEMBERSHIPS } from '../../services/memberships';
+import { UNPAID } from '../../services/payments';
 import { NEXT_SESSIONS } from '../../services/sessions';
 import { Home } from './Home';
 
@@ -10,6 +12,6 @@ export default [
     title: 'Home',
     component: Home,
     icon: 'home-outline',
-    warm: [NEXT_BOOKINGS, NEXT_SESSIONS],
+    warm: [NEXT_BOOKINGS, NEXT_SESSIONS, UNPAID, MEMBERSHIPS],
   },
 ];

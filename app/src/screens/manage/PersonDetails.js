@@ -9,7 +9,8 @@ import { useCopy } from '../../components/useCopy';
 import { useClub } from '../../context/ClubContext';
 import { ageAndBirthday } from '../family/ages';
 
-export function PersonDetails({ member: { email, dateOfBirth, since, expiresAt } }) {
+export function PersonDetails({ member: { personRef, email, dateOfBirth, since, expiresAt } }) {
+  const navigation = useNavigation();
   const { timeZone } = useClub();
   const copy = useCopy();
   const dayOf = (instant) => formatDay(localDay(instant, timeZone));
@@ -37,6 +38,13 @@ export function PersonDetails({ member: { email, dateOfBirth, since, expiresAt }
         />
       ) : (
         <Row icon="calendar-check-outline" title="Joined" subtitle={dayOf(since)} />
+      )}
+      {personRef && (
+        <Row
+          icon="cash-check"
+          title="Payments"
+          onPress={() => navigation.navigate('WhoHasPaid', { personRef })}
+        />
       )}
     </Card>
   );

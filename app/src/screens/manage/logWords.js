@@ -1,3 +1,4 @@
+import { formatMoney } from '#rules/money.js';
 import { ROLE_PHRASES } from '#rules/permissions.js';
 import { counted } from '../sessions/words';
 
@@ -11,6 +12,9 @@ const SETTING_NAMES = {
 };
 
 const kind = (icon, tone, says) => ({ icon, tone, says });
+
+const paymentIn = ({ person, isSelf, amount, itemName, club }) =>
+  `${isSelf ? 'their own' : `${person}'s`} ${formatMoney(amount, club.currency)} for ${itemName}`;
 
 // `says` is given the entry's details, with the names `actor` and `person`, and the `club`.
 const KINDS = {
@@ -86,6 +90,18 @@ const KINDS = {
     'good',
     ({ actor, role }) => `${actor} joined by invitation, as ${ROLE_PHRASES[role]}`,
   ),
+  'payment.recorded': kind('cash-check', 'good', (entry) => `${entry.actor} recorded ${paymentIn(entry)}`),
+  'payment.unrecorded': kind(
+    'undo',
+    'waiting',
+    (entry) => `${entry.actor} undid the record of ${paymentIn(entry)}`,
+  ),
+  'payment.refunded': kind('cash-refund', 'info', (entry) => `${entry.actor} refunded ${paymentIn(entry)}`),
+  'refund.declined': kind(
+    'cash-lock',
+    'quiet',
+    (entry) => `${entry.actor} declined to refund ${paymentIn(entry)}`,
+  ),
 };
 
 // A phone's app can be older than the server.
@@ -97,5 +113,5 @@ export function wordEntry(entry, club) {
   const actor = entry.actorName ?? 'A former member';
   const isSelf = entry.personRef && entry.personRef === entry.actorId;
   const person = isSelf ? 'themselves' : (entry.personName ?? 'someone');
-  return { icon, tone, sentence: says({ ...entry.details, actor, person, club }) };
+  return { icon, tone, sentence: says({ ...entry.details, actor, person, isSelf, club }) };
 }

@@ -70,11 +70,20 @@ function CheckoutPage({ navigation, item, club, query }) {
 
   return (
     <Screen hero={hero} footer={footer} onRefresh={query.refetch}>
-      {result ? <Outcome payment={{ ...item, method: 'card', ...result }} /> : closing && <Banner {...closing} />}
+      {result ? (
+        <Outcome payment={{ ...item, method: 'card', ...result }} />
+      ) : (
+        closing && <Banner {...closing} />
+      )}
       <Particulars lines={{ For: item.personName, Payer: item.payerName, Club: club.name }} />
       {isOpen && item.amount > 0 && (
         <>
-          <WayChoice ways={ways} chosen={chosen} onChoose={setChosenId} waiting={item.booking?.status === 'waitlisted'} />
+          <WayChoice
+            ways={ways}
+            chosen={chosen}
+            onChoose={setChosenId}
+            waiting={item.booking?.status === 'waitlisted'}
+          />
           <RefundPolicy club={club} />
         </>
       )}
@@ -87,7 +96,13 @@ export function Checkout({ navigation, route }) {
   return (
     <Loaded query={[query, useClubDetails()]}>
       {(item, club) => (
-        <CheckoutPage key={item.itemId + item.personRef} navigation={navigation} item={item} club={club} query={query} />
+        <CheckoutPage
+          key={item.itemId + item.personRef}
+          navigation={navigation}
+          item={item}
+          club={club}
+          query={query}
+        />
       )}
     </Loaded>
   );

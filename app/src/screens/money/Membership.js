@@ -27,7 +27,11 @@ function NothingOnSale({ navigation }) {
     <EmptyState
       icon="card-account-details-outline"
       title="No plans or passes yet"
-      message={maySell ? 'Set up a membership plan or a pass, and members can buy it here.' : "This club doesn't sell any. You can still book its sessions."}
+      message={
+        maySell
+          ? 'Set up a membership plan or a pass, and members can buy it here.'
+          : "This club doesn't sell any. You can still book its sessions."
+      }
       action={
         maySell
           ? { label: 'Set up plans and passes', onPress: () => navigation.navigate('PlansAndPasses') }
@@ -39,9 +43,20 @@ function NothingOnSale({ navigation }) {
 
 function OfferChoice({ person, itemType, currentId, offers, onChoose, onClose }) {
   return (
-    <Sheet rows visible title={itemType === 'pass' ? 'Choose a pass' : 'Choose a plan'} subtitle={`For ${person.name}`} onClose={onClose}>
+    <Sheet
+      rows
+      visible
+      title={itemType === 'pass' ? 'Choose a pass' : 'Choose a plan'}
+      subtitle={`For ${person.name}`}
+      onClose={onClose}
+    >
       {offers[itemType].map((offer) => (
-        <OfferRow key={offer.id} itemType={itemType} offer={offer} onPress={() => onChoose(person, itemType, offer)}>
+        <OfferRow
+          key={offer.id}
+          itemType={itemType}
+          offer={offer}
+          onPress={() => onChoose(person, itemType, offer)}
+        >
           {offer.id === currentId && (
             <Pills>
               <Pill label="Same as before" />
@@ -65,9 +80,12 @@ function Family({ navigation, memberships, passes, offers }) {
   }
 
   const buyFor = (person) => (itemType, currentId) =>
-    offers[itemType].length === 1 ? checkOut(person, itemType, offers[itemType][0]) : setChoosing({ person, itemType, currentId });
+    offers[itemType].length === 1
+      ? checkOut(person, itemType, offers[itemType][0])
+      : setChoosing({ person, itemType, currentId });
 
-  if ([memberships, passes, ...Object.values(offers)].flat().length === 0) return <NothingOnSale navigation={navigation} />;
+  if ([memberships, passes, ...Object.values(offers)].flat().length === 0)
+    return <NothingOnSale navigation={navigation} />;
   return (
     <Section title={family.length > 1 ? 'Your family' : 'Your membership'}>
       {family.map((person) => (
@@ -82,14 +100,20 @@ function Family({ navigation, memberships, passes, offers }) {
           onBuy={buyFor(person)}
         />
       ))}
-      {choosing && <OfferChoice {...choosing} offers={offers} onChoose={checkOut} onClose={() => setChoosing(null)} />}
+      {choosing && (
+        <OfferChoice {...choosing} offers={offers} onChoose={checkOut} onClose={() => setChoosing(null)} />
+      )}
     </Section>
   );
 }
 
 function History({ navigation, payments }) {
   if (payments.length === 0) return null;
-  const seeAll = { label: 'See all', spokenLabel: 'See all your payments', onPress: () => navigation.navigate('YourPayments') };
+  const seeAll = {
+    label: 'See all',
+    spokenLabel: 'See all your payments',
+    onPress: () => navigation.navigate('YourPayments'),
+  };
   return (
     <Section title="Payment history" action={payments.length > RECENT && seeAll}>
       <Card rows>
@@ -104,14 +128,25 @@ function History({ navigation, payments }) {
 export function Membership({ navigation }) {
   const { id } = useClub();
   const { caches } = useConnection();
-  const queries = [useMemberships(), usePasses(), useOffers('membership'), useOffers('pass'), usePayments(MY_PAYMENTS.params)];
+  const queries = [
+    useMemberships(),
+    usePasses(),
+    useOffers('membership'),
+    useOffers('pass'),
+    usePayments(MY_PAYMENTS.params),
+  ];
 
   return (
     <Loaded query={queries}>
       {(memberships, passes, membership, pass, payments) => (
         <Screen onRefresh={() => caches.refetch({ clubId: id })}>
           <UnpaidItems />
-          <Family navigation={navigation} memberships={memberships} passes={passes} offers={{ membership, pass }} />
+          <Family
+            navigation={navigation}
+            memberships={memberships}
+            passes={passes}
+            offers={{ membership, pass }}
+          />
           <History navigation={navigation} payments={payments} />
         </Screen>
       )}

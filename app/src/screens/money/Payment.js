@@ -55,7 +55,11 @@ function PaymentPage({ payment, club, onRefresh }) {
   const standing = standingOf(payment);
 
   return (
-    <Screen hero={<ItemHero item={payment} />} footer={isOwn && <PayerAction payment={payment} />} onRefresh={onRefresh}>
+    <Screen
+      hero={<ItemHero item={payment} />}
+      footer={isOwn && <PayerAction payment={payment} />}
+      onRefresh={onRefresh}
+    >
       <Outcome payment={payment} />
       {isOwn && standing === 'unpaid' && <HowToPay club={club} reference={payment.reference} />}
       {standing === 'undecided' && <RefundPolicy club={club} />}

@@ -12,23 +12,46 @@ import { OfferSheet } from './offers/OfferSheet';
 const WITH_RETIRED = { withRetired: true };
 
 const KINDS = [
-  { itemType: 'membership', title: 'Membership plans', hint: 'A plan makes one person a member for some months.', add: 'Add a plan' },
-  { itemType: 'pass', title: 'Passes', hint: 'Each use of a pass pays for one session, whatever its price.', add: 'Add a pass' },
+  {
+    itemType: 'membership',
+    title: 'Membership plans',
+    hint: 'A plan makes one person a member for some months.',
+    add: 'Add a plan',
+  },
+  {
+    itemType: 'pass',
+    title: 'Passes',
+    hint: 'Each use of a pass pays for one session, whatever its price.',
+    add: 'Add a pass',
+  },
 ];
 
 function Offers({ navigation, entries, onRefresh }) {
   const [editing, setEditing] = useState(null);
   const retired = entries.filter(({ offer }) => offer.retired);
-  const rowOf = (entry, look) => <OfferRow key={entry.offer.id} {...entry} {...look} onPress={() => setEditing(entry)} />;
+  const rowOf = (entry, look) => (
+    <OfferRow key={entry.offer.id} {...entry} {...look} onPress={() => setEditing(entry)} />
+  );
 
   return (
     <Screen onRefresh={onRefresh}>
-      <NoWayToPay action={{ label: 'Open Club settings', onPress: () => navigation.navigate('ClubSettings') }} />
+      <NoWayToPay
+        action={{ label: 'Open Club settings', onPress: () => navigation.navigate('ClubSettings') }}
+      />
       {KINDS.map(({ itemType, title, hint, add }) => (
         <Section key={itemType} title={title} hint={hint}>
           <Card rows>
-            {entries.filter((entry) => entry.itemType === itemType && !entry.offer.retired).map((entry) => rowOf(entry))}
-            <Row needsNetwork icon="plus" tone="good" title={add} chevron={false} onPress={() => setEditing({ itemType })} />
+            {entries
+              .filter((entry) => entry.itemType === itemType && !entry.offer.retired)
+              .map((entry) => rowOf(entry))}
+            <Row
+              needsNetwork
+              icon="plus"
+              tone="good"
+              title={add}
+              chevron={false}
+              onPress={() => setEditing({ itemType })}
+            />
           </Card>
         </Section>
       ))}

@@ -18,7 +18,9 @@ function UnpaidRow({ item }) {
   const { timeZone, dependants } = useClub();
   const { itemType, itemName, personName, startsAt, amount, heldUntil, method, paymentId } = item;
   const open = () =>
-    paymentId ? navigation.navigate('Payment', { paymentId }) : navigation.navigate('Checkout', purchaseOf(item));
+    paymentId
+      ? navigation.navigate('Payment', { paymentId })
+      : navigation.navigate('Checkout', purchaseOf(item));
   return (
     <Row
       lines={2}
@@ -30,7 +32,10 @@ function UnpaidRow({ item }) {
       onPress={open}
     >
       <Pills>
-        <Pill tone="waiting" label={heldUntil ? `Pay by ${formatTime(heldUntil, timeZone)}` : NEXT_STEPS[method]} />
+        <Pill
+          tone="waiting"
+          label={heldUntil ? `Pay by ${formatTime(heldUntil, timeZone)}` : NEXT_STEPS[method]}
+        />
       </Pills>
     </Row>
   );

@@ -33,7 +33,16 @@ const inAddress = paymentFilters.omit({ show: true }).catch({});
 
 function ExportButton({ filters }) {
   const exportPayments = useExportPayments();
-  return <Button small needsNetwork kind="header" icon="tray-arrow-down" label="Export" onPress={() => exportPayments(filters)} />;
+  return (
+    <Button
+      small
+      needsNetwork
+      kind="header"
+      icon="tray-arrow-down"
+      label="Export"
+      onPress={() => exportPayments(filters)}
+    />
+  );
 }
 
 function Filters({ filters, onChange }) {
@@ -42,7 +51,13 @@ function Filters({ filters, onChange }) {
       <ItemFilter {...filters} onChange={onChange} />
       <DatesFilter {...filters} onChange={onChange} />
       {filters.personRef ? (
-        <Button small icon="close" label="One person" spokenLabel="One person: show everyone" onPress={() => onChange({ personRef: undefined })} />
+        <Button
+          small
+          icon="close"
+          label="One person"
+          spokenLabel="One person: show everyone"
+          onPress={() => onChange({ personRef: undefined })}
+        />
       ) : null}
     </View>
   );
@@ -61,14 +76,30 @@ export function WhoHasPaid({ navigation, route: { params } }) {
   const totals = useTotals(filters, options);
 
   useLayoutEffect(() => {
-    navigation.setOptions({ headerRight: () => show !== 'nonMembers' && <ExportButton filters={{ ...filters, show }} /> });
+    navigation.setOptions({
+      headerRight: () => show !== 'nonMembers' && <ExportButton filters={{ ...filters, show }} />,
+    });
   }, [navigation, filters, show]);
 
-  const views = Object.entries(VIEWS).map(([value, label]) => ({ value, label, count: totals.data?.counts[value] }));
+  const views = Object.entries(VIEWS).map(([value, label]) => ({
+    value,
+    label,
+    count: totals.data?.counts[value],
+  }));
   const top = (
     <>
-      <SearchField label="Search by name or reference" maxLength={LIMITS.name} value={typed} onChange={setTyped} />
-      <Chips label="Show" options={views} value={view} onChange={(chosen) => navigation.setParams({ show: chosen })} />
+      <SearchField
+        label="Search by name or reference"
+        maxLength={LIMITS.name}
+        value={typed}
+        onChange={setTyped}
+      />
+      <Chips
+        label="Show"
+        options={views}
+        value={view}
+        onChange={(chosen) => navigation.setParams({ show: chosen })}
+      />
     </>
   );
   const header = (
@@ -83,13 +114,24 @@ export function WhoHasPaid({ navigation, route: { params } }) {
   const stopRecording = () => setRecording(null);
 
   return (
-    <Screen scroll={false} top={top} fab={{ label: 'Record a payment', icon: 'cash-plus', needsNetwork: true, onPress: () => recordFor(null) }}>
+    <Screen
+      scroll={false}
+      top={top}
+      fab={{ label: 'Record a payment', icon: 'cash-plus', onPress: () => recordFor(null) }}
+    >
       {view === 'nonMembers' ? (
         <NonMembers search={search} options={options} onRecord={recordFor} />
       ) : (
         <Ledger filters={filters} show={show} options={options} header={header} />
       )}
-      {recording?.person === null && <MemberSearchSheet title="Who is the payment for?" added={new Set()} onPick={recordFor} onClose={stopRecording} />}
+      {recording?.person === null && (
+        <MemberSearchSheet
+          title="Who is the payment for?"
+          added={new Set()}
+          onPick={recordFor}
+          onClose={stopRecording}
+        />
+      )}
       {recording?.person && <RecordSheet person={recording.person} onClose={stopRecording} />}
     </Screen>
   );

@@ -7,7 +7,11 @@ import { dotted } from '../sessions/words';
 import { PaymentRow } from './PaymentRow';
 import { ITEM_ICONS } from './words';
 
-const NONE = { icon: 'receipt-text-outline', title: 'No payments yet', message: 'What you pay this club is listed here.' };
+const NONE = {
+  icon: 'receipt-text-outline',
+  title: 'No payments yet',
+  message: 'What you pay this club is listed here.',
+};
 
 export function OwnPaymentRow({ payment }) {
   const { timeZone, dependants } = useClub();
@@ -26,7 +30,12 @@ export function OwnPaymentRow({ payment }) {
 export function YourPayments() {
   return (
     <Screen scroll={false}>
-      <List rows query={usePayments(MY_PAYMENTS.params)} empty={NONE} renderItem={(payment) => <OwnPaymentRow payment={payment} />} />
+      <List
+        rows
+        query={usePayments(MY_PAYMENTS.params)}
+        empty={NONE}
+        renderItem={(payment) => <OwnPaymentRow payment={payment} />}
+      />
     </Screen>
   );
 }

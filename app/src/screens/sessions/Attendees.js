@@ -1,16 +1,20 @@
 import { formatWhen } from '#rules/dates.js';
 import { hasEnded, isOpen } from '#rules/places.js';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Hero } from '../../components/Hero';
 import { IconButton } from '../../components/IconButton';
+import { layout } from '../../components/layout';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useSnackbar } from '../../components/useSnackbar';
 import { useClub } from '../../context/ClubContext';
 import { useAttendees, useBook } from '../../services/bookings';
+import { purchaseFor } from '../../services/payments';
 import { useSession } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
+import { useAskToRecord } from '../money/useAskToRecord';
 import { BookingRow } from './BookingRow';
 import { MemberSearchSheet } from './MemberSearchSheet';
 import { useAskToCancel } from './useAskToCancel';
@@ -37,6 +41,17 @@ function BookSomeoneOn({ session, bookings, onClose }) {
   );
 }
 
+function RecordButton({ session, booking: { personRef, name, status, price } }) {
+  const { can } = useClub();
+  const askToRecord = useAskToRecord();
+  if (status !== 'pending_payment' || !can.includes('payment.manage')) return null;
+  const purchase = purchaseFor({ sessionId: session.id, personRef });
+  const record = () => askToRecord({ ...purchase, itemName: session.title, personName: name, amount: price });
+  return (
+    <IconButton needsNetwork icon="cash-check" label={`Record a payment for ${name}`} onPress={record} />
+  );
+}
+
 function AttendeeList({ session }) {
   const { timeZone } = useClub();
   const now = useNow();
@@ -52,14 +67,17 @@ function AttendeeList({ session }) {
       onPress: () => setSearching(true),
     };
   const when = formatWhen(session.startsAt, session.endsAt, timeZone);
-  const cancelButton = (booking) => (
-    <IconButton
-      needsNetwork
-      icon="close"
-      colour="quiet"
-      label={`Cancel booking for ${booking.name}`}
-      onPress={() => askToCancel(booking)}
-    />
+  const actionsFor = (booking) => (
+    <View style={layout.wrap}>
+      <RecordButton session={session} booking={booking} />{' '}
+      <IconButton
+        needsNetwork
+        icon="close"
+        colour="quiet"
+        label={`Cancel booking for ${booking.name}`}
+        onPress={() => askToCancel(booking)}
+      />
+    </View>
   );
 
   return (
@@ -69,7 +87,7 @@ function AttendeeList({ session }) {
         query={attendees}
         header={<Hero card eyebrow={when} title={session.title} subtitle={takeUp(session)} />}
         sectionOf={({ status }) => (status === 'waitlisted' ? 'Waiting' : 'Booked')}
-        renderItem={(booking) => <BookingRow booking={booking} action={manages && cancelButton(booking)} />}
+        renderItem={(booking) => <BookingRow booking={booking} action={manages && actionsFor(booking)} />}
         empty={{
           icon: 'account-group',
           title: 'Nobody has booked',

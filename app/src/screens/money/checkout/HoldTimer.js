@@ -14,5 +14,11 @@ export function HoldTimer({ seconds, readAt, onEnd }) {
   }, [ended, onEnd]);
 
   const time = `${Math.floor(left / 60)}:${String(left % 60).padStart(2, '0')}`;
-  return <Pill icon="timer-outline" tone={left < HURRY_SECONDS ? 'bad' : 'gold'} label={`Place held for ${time}`} />;
+  return (
+    <Pill
+      icon="timer-outline"
+      tone={left < HURRY_SECONDS ? 'bad' : 'gold'}
+      label={`Place held for ${time}`}
+    />
+  );
 }

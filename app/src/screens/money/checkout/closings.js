@@ -2,7 +2,11 @@ import { HOLD_MINUTES } from '#rules/places.js';
 
 function ofBooking({ status, paidWith, cancelReason }) {
   if (status === 'confirmed') {
-    return { tone: 'good', title: 'Booking confirmed', message: paidWith === 'pass' && 'One use of the pass has paid for it.' };
+    return {
+      tone: 'good',
+      title: 'Booking confirmed',
+      message: paidWith === 'pass' && 'One use of the pass has paid for it.',
+    };
   }
   if (cancelReason === 'hold_lapsed') {
     return {
@@ -18,7 +22,8 @@ function ofBooking({ status, paidWith, cancelReason }) {
 export function closingOf({ booking, retired }, ways) {
   const ended = booking && ofBooking(booking);
   if (ended) return ended;
-  if (retired) return { tone: 'waiting', title: 'This is no longer on sale', message: 'See Membership for what is.' };
+  if (retired)
+    return { tone: 'waiting', title: 'This is no longer on sale', message: 'See Membership for what is.' };
   if (ways.length > 0) return null;
   if (booking?.status === 'waitlisted') {
     return {

@@ -25,7 +25,9 @@ export function waysToPay({ amount, booking, passes }, { paymentMethods, currenc
     {
       method: 'direct',
       label: 'Pay the club directly',
-      says: booking ? 'By cash or transfer. The place is kept meanwhile.' : 'By cash or transfer. It starts once paid.',
+      says: booking
+        ? 'By cash or transfer. The place is kept meanwhile.'
+        : 'By cash or transfer. It starts once paid.',
       button: 'Confirm',
     },
   ]

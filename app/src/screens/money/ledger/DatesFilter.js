@@ -38,8 +38,21 @@ function DatesSheet({ from = null, to = null, periods, period, onChoose, onClose
   });
   const options = Object.keys(periods).map((name) => ({ value: name, label: name }));
   return (
-    <FormSheet visible form={form} title="Dates" subtitle="By the day it was paid or, if unpaid, started" saveLabel="Show these dates" onClose={onClose}>
-      <Chips wrap label="Period" options={options} value={period} onChange={(name) => onChoose(periods[name])} />
+    <FormSheet
+      visible
+      form={form}
+      title="Dates"
+      subtitle="By the day it was paid or, if unpaid, started"
+      saveLabel="Show these dates"
+      onClose={onClose}
+    >
+      <Chips
+        wrap
+        label="Period"
+        options={options}
+        value={period}
+        onChange={(name) => onChoose(periods[name])}
+      />
       <FieldRow>
         <DateField optional name="from" label="First day" />
         <DateField optional name="to" label="Last day" />
@@ -60,8 +73,23 @@ export function DatesFilter({ from, to, onChange }) {
 
   return (
     <>
-      <Button small kind={from || to ? 'primary' : 'outline'} icon="calendar-range" label={period ?? inWords(from, to)} onPress={() => setOpen(true)} />
-      {open && <DatesSheet from={from} to={to} periods={periods} period={period} onChoose={choose} onClose={() => setOpen(false)} />}
+      <Button
+        small
+        kind={from || to ? 'primary' : 'outline'}
+        icon="calendar-range"
+        label={period ?? inWords(from, to)}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <DatesSheet
+          from={from}
+          to={to}
+          periods={periods}
+          period={period}
+          onChoose={choose}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -12,7 +12,13 @@ import { ITEM_ICONS } from '../words';
 const EVERYTHING = { value: 'everything', label: 'Everything', icon: 'tag-multiple-outline' };
 const KINDS = { session: 'All sessions', membership: 'All memberships', pass: 'All passes' };
 
-const option = (itemType, itemId, words) => ({ value: itemId ?? itemType, itemType, itemId, icon: ITEM_ICONS[itemType], ...words });
+const option = (itemType, itemId, words) => ({
+  value: itemId ?? itemType,
+  itemType,
+  itemId,
+  icon: ITEM_ICONS[itemType],
+  ...words,
+});
 
 function useOfferOptions(itemType) {
   const { data = [] } = useOffers(itemType, { withRetired: true });
@@ -47,8 +53,21 @@ export function ItemFilter({ itemType, itemId, onChange }) {
 
   return (
     <>
-      <Button small kind={itemType ? 'primary' : 'outline'} icon="tag-outline" label={inFull} onPress={() => setOpen(true)} />
-      <PickerSheet visible={open} title="Payments for" options={options} value={value} onChange={choose} onClose={() => setOpen(false)} />
+      <Button
+        small
+        kind={itemType ? 'primary' : 'outline'}
+        icon="tag-outline"
+        label={inFull}
+        onPress={() => setOpen(true)}
+      />
+      <PickerSheet
+        visible={open}
+        title="Payments for"
+        options={options}
+        value={value}
+        onChange={choose}
+        onClose={() => setOpen(false)}
+      />
     </>
   );
 }

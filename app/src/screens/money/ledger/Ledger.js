@@ -14,11 +14,27 @@ import { PaymentRow } from '../PaymentRow';
 
 const WAITS_ON_COMMITTEE = ['unpaid', 'due', 'undecided'];
 
-const NO_MATCH = { icon: 'magnify', title: 'No payments match', message: 'Try other dates, or fewer filters.' };
+const NO_MATCH = {
+  icon: 'magnify',
+  title: 'No payments match',
+  message: 'Try other dates, or fewer filters.',
+};
 const NONE = {
-  all: { icon: 'cash-check', title: 'No payments yet', message: 'Give a session a price, or set up a plan or a pass.' },
-  unpaid: { icon: 'check-bold', title: 'Nothing is unpaid', message: 'See No membership for who has yet to join a plan.' },
-  toRefund: { icon: 'check-bold', title: 'No refunds to settle', message: 'A paid booking is listed here if it is cancelled.' },
+  all: {
+    icon: 'cash-check',
+    title: 'No payments yet',
+    message: 'Give a session a price, or set up a plan or a pass.',
+  },
+  unpaid: {
+    icon: 'check-bold',
+    title: 'Nothing is unpaid',
+    message: 'See No membership for who has yet to join a plan.',
+  },
+  toRefund: {
+    icon: 'check-bold',
+    title: 'No refunds to settle',
+    message: 'A paid booking is listed here if it is cancelled.',
+  },
 };
 
 function LedgerRow({ payment, tool }) {
@@ -36,7 +52,15 @@ function LedgerRow({ payment, tool }) {
       />
       {tool && (
         <View style={styles.tool}>
-          <Button small needsNetwork kind="secondary" icon={tool.icon} label={tool.title} spokenLabel={`${tool.title}: ${name}`} onPress={tool.onPress} />
+          <Button
+            small
+            needsNetwork
+            kind="secondary"
+            icon={tool.icon}
+            label={tool.title}
+            spokenLabel={`${tool.title}: ${name}`}
+            onPress={tool.onPress}
+          />
         </View>
       )}
     </>
@@ -56,7 +80,10 @@ export function Ledger({ filters, show, options, header }) {
       header={header}
       sectionOf={({ datedAt }) => dayHeading(localDay(datedAt, timeZone), today)}
       renderItem={(payment) => (
-        <LedgerRow payment={payment} tool={WAITS_ON_COMMITTEE.includes(standingOf(payment)) && toolsFor(payment)[0]} />
+        <LedgerRow
+          payment={payment}
+          tool={WAITS_ON_COMMITTEE.includes(standingOf(payment)) && toolsFor(payment)[0]}
+        />
       )}
       empty={{ compact: true, ...((!isFiltered && NONE[show ?? 'all']) || NO_MATCH) }}
     />

@@ -5,7 +5,11 @@ import { List } from '../../../components/List';
 import { Row } from '../../../components/Row';
 import { useNonMembers } from '../../../services/memberships';
 
-const ALL_MEMBERS = { icon: 'check-bold', title: 'Everyone has a membership', message: 'People are listed here from the day after theirs ends.' };
+const ALL_MEMBERS = {
+  icon: 'check-bold',
+  title: 'Everyone has a membership',
+  message: 'People are listed here from the day after theirs ends.',
+};
 const NO_MATCH = { icon: 'magnify', title: 'Nobody matches', message: 'Try fewer letters.' };
 
 export function NonMembers({ search, options, onRecord }) {
@@ -16,7 +20,14 @@ export function NonMembers({ search, options, onRecord }) {
       title={person.name}
       subtitle={person.endedOn ? `${person.lastPlan} ended ${formatDay(person.endedOn)}` : 'No plan yet'}
       action={
-        <Button small needsNetwork kind="secondary" label="Record" spokenLabel={`Record a payment for ${person.name}`} onPress={() => onRecord(person)} />
+        <Button
+          small
+          needsNetwork
+          kind="secondary"
+          label="Record"
+          spokenLabel={`Record a payment for ${person.name}`}
+          onPress={() => onRecord(person)}
+        />
       }
     />
   );

@@ -9,7 +9,10 @@ import { dotted } from '../../sessions/words';
 export function Totals({ totals: { net, taken, fees, refunds, unpaid, toRefund } }) {
   const { currency } = useClub();
   const money = (amount) => formatMoney(amount, currency);
-  const outstanding = dotted(unpaid > 0 && `${money(unpaid)} unpaid`, toRefund > 0 && `${money(toRefund)} to refund`);
+  const outstanding = dotted(
+    unpaid > 0 && `${money(unpaid)} unpaid`,
+    toRefund > 0 && `${money(toRefund)} to refund`,
+  );
   return (
     <Hero card eyebrow="Net" figure={money(net)} subtitle={outstanding || 'Nothing outstanding'}>
       <View style={styles.sum}>

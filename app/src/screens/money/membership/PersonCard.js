@@ -12,7 +12,9 @@ import { PassRow } from './PassRow';
 
 function statusOf(latest, isAwaited, today) {
   if (latest?.status === 'active') {
-    return endsSoon(latest, today) ? { label: 'Active, ends soon', tone: 'waiting' } : { label: 'Active', tone: 'good', icon: 'check' };
+    return endsSoon(latest, today)
+      ? { label: 'Active, ends soon', tone: 'waiting' }
+      : { label: 'Active', tone: 'good', icon: 'check' };
   }
   if (isAwaited) return { label: 'Awaiting payment', tone: 'waiting' };
   return latest && { label: 'Expired', tone: 'bad' };
@@ -30,7 +32,14 @@ function MembershipRow({ person, latest, today, onBuy }) {
       subtitle={latest && `${ends} ${formatDay(latest.endsOn)}`}
       action={
         onBuy && (
-          <Button small needsNetwork kind={isPressing ? 'primary' : 'secondary'} label={label} spokenLabel={`${label} for ${person.name}`} onPress={onBuy} />
+          <Button
+            small
+            needsNetwork
+            kind={isPressing ? 'primary' : 'secondary'}
+            label={label}
+            spokenLabel={`${label} for ${person.name}`}
+            onPress={onBuy}
+          />
         )
       }
     />
@@ -46,7 +55,11 @@ function worthShowing(passes) {
 /** One person's membership and passes. `offers` holds what is on sale by itemType, which `onBuy` takes. */
 export function PersonCard({ person, memberships, passes, unpaid, offers, today, onBuy }) {
   const latest = latestOf(memberships);
-  const status = statusOf(latest, unpaid.some(({ itemType }) => itemType === 'membership'), today);
+  const status = statusOf(
+    latest,
+    unpaid.some(({ itemType }) => itemType === 'membership'),
+    today,
+  );
   const hasPlans = offers.membership.length > 0;
   return (
     <Card rows>
@@ -58,13 +71,25 @@ export function PersonCard({ person, memberships, passes, unpaid, offers, today,
         right={status && <Pill {...status} />}
       />
       {(latest || hasPlans) && (
-        <MembershipRow person={person} latest={latest} today={today} onBuy={hasPlans && (() => onBuy('membership', latest?.planId))} />
+        <MembershipRow
+          person={person}
+          latest={latest}
+          today={today}
+          onBuy={hasPlans && (() => onBuy('membership', latest?.planId))}
+        />
       )}
       {worthShowing(passes).map((pass) => (
         <PassRow key={pass.id} pass={pass} />
       ))}
       {offers.pass.length > 0 && (
-        <Row needsNetwork icon="plus" tone="gold" title="Buy a pass" label={`Buy a pass for ${person.name}`} onPress={() => onBuy('pass')} />
+        <Row
+          needsNetwork
+          icon="plus"
+          tone="gold"
+          title="Buy a pass"
+          label={`Buy a pass for ${person.name}`}
+          onPress={() => onBuy('pass')}
+        />
       )}
     </Card>
   );

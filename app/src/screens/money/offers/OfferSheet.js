@@ -41,10 +41,19 @@ export function OfferSheet({ itemType, offer, onClose }) {
       <TextField name="name" label="Name" />
       <FieldRow>
         <PriceField name="price" label="Price" currency={currency} />
-        {itemType === 'pass' ? <NumberField name="uses" label="Uses" /> : <NumberField name="periodMonths" label="Months" />}
+        {itemType === 'pass' ? (
+          <NumberField name="uses" label="Uses" />
+        ) : (
+          <NumberField name="periodMonths" label="Months" />
+        )}
       </FieldRow>
       {itemType === 'pass' && (
-        <NumberField optional name="validMonths" label="Months it is valid" hint="Leave it empty for a pass that never expires." />
+        <NumberField
+          optional
+          name="validMonths"
+          label="Months it is valid"
+          hint="Leave it empty for a pass that never expires."
+        />
       )}
       <PriceWarning form={form} />
       {offer && (

@@ -22,7 +22,14 @@ export function HowToPay({ club, reference }) {
               {reference}
             </Text>
           </View>
-          <Button small kind="outline" icon="content-copy" label="Copy" spokenLabel="Copy the reference" onPress={() => copy(reference, 'Reference')} />
+          <Button
+            small
+            kind="outline"
+            icon="content-copy"
+            label="Copy"
+            spokenLabel="Copy the reference"
+            onPress={() => copy(reference, 'Reference')}
+          />
         </View>
       </Card>
     </Section>

@@ -19,14 +19,17 @@ const MESSAGES = {
     itemType === 'session'
       ? 'The booking is confirmed. It shows as paid once the club records the money.'
       : `The ${itemType} starts once the club records the money.`,
-  waitlisted: () => 'Nothing is owed yet. If a place comes free, the booking is confirmed and this falls due.',
+  waitlisted: () =>
+    'Nothing is owed yet. If a place comes free, the booking is confirmed and this falls due.',
   cancelled: () => 'Nothing is owed.',
   due: () => 'What this was for is cancelled, or was paid for in another way. The club owes the money back.',
   undecided: () => "The booking was cancelled. The committee decides on a refund, by the club's policy.",
   declined: () => 'The booking was cancelled, and the committee has decided not to refund it.',
   refunding: () => "We've asked the card provider for the refund, and will go on asking until it answers.",
   refunded: ({ method }) =>
-    method === 'card' ? 'The money has gone back to the card. It can take a few days to show.' : 'The club pays this back directly.',
+    method === 'card'
+      ? 'The money has gone back to the card. It can take a few days to show.'
+      : 'The club pays this back directly.',
 };
 
 const TITLES = { ...STANDING_NAMES, pending: 'Payment pending', failed: 'Payment failed' };

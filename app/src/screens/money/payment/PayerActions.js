@@ -20,7 +20,14 @@ export function PayerAction({ payment }) {
     return <Button needsNetwork icon="refresh" label="Retry" onPress={retry} />;
   }
   if (!payment.checkoutUrl) return <DoneButton item={payment} />;
-  return <Button needsNetwork icon="open-in-new" label="Finish paying" onPress={() => openCheckout(payment.checkoutUrl)} />;
+  return (
+    <Button
+      needsNetwork
+      icon="open-in-new"
+      label="Finish paying"
+      onPress={() => openCheckout(payment.checkoutUrl)}
+    />
+  );
 }
 
 /** The payer's ways out of a payment that has not been made, as Rows' props. */
@@ -48,7 +55,9 @@ export function usePayerOptions(payment) {
   }
 
   return [
-    (canGiveUp || standing === 'failed') && payment.personRef && { icon: 'swap-horizontal', title: 'Pay another way', onPress: chooseAgain },
-    canGiveUp && !isSession && { icon: 'close', tone: 'bad', title: "Don't buy this after all", onPress: giveUp },
+    (canGiveUp || standing === 'failed') &&
+      payment.personRef && { icon: 'swap-horizontal', title: 'Pay another way', onPress: chooseAgain },
+    canGiveUp &&
+      !isSession && { icon: 'close', tone: 'bad', title: "Don't buy this after all", onPress: giveUp },
   ].filter(Boolean);
 }

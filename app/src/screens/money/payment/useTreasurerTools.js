@@ -12,7 +12,10 @@ const LOST = {
 };
 
 function refundQuestion({ method, dropped, itemType, payerName }, amount) {
-  const how = method === 'card' ? 'It goes back to their card.' : 'This records the refund. You pay them back yourself.';
+  const how =
+    method === 'card'
+      ? 'It goes back to their card.'
+      : 'This records the refund. You pay them back yourself.';
   return {
     title: `Refund ${amount} to ${payerName}?`,
     message: [how, !dropped && LOST[itemType], "You can't undo this."].filter(Boolean).join(' '),
@@ -49,7 +52,9 @@ function useSteps() {
     async refund(payment) {
       if (!(await confirm(refundQuestion(payment, amountOf(payment))))) return;
       const { refunding } = await refund(payment);
-      snackbar(refunding ? 'The refund is on its way' : `Refunded ${amountOf(payment)} to ${payment.payerName}`);
+      snackbar(
+        refunding ? 'The refund is on its way' : `Refunded ${amountOf(payment)} to ${payment.payerName}`,
+      );
     },
     async decline(payment) {
       const message = `The club keeps the ${amountOf(payment)}. You can still refund it later.`;
@@ -63,10 +68,22 @@ function useSteps() {
 // `when` lists the standings that a tool applies to.
 const TOOLS = [
   { step: 'record', icon: 'cash-check', title: 'Record as paid', when: ['unpaid'], method: 'direct' },
-  { step: 'record', icon: 'cash-plus', title: 'The money came anyway', when: ['cancelled'], method: 'direct' },
+  {
+    step: 'record',
+    icon: 'cash-plus',
+    title: 'The money came anyway',
+    when: ['cancelled'],
+    method: 'direct',
+  },
   { step: 'refund', icon: 'cash-refund', title: 'Refund', when: ['paid', 'due', 'undecided', 'declined'] },
   { step: 'decline', icon: 'cash-lock', title: 'Decline the refund', when: ['undecided'] },
-  { step: 'undo', icon: 'undo', title: 'Undo a mistaken record', when: ['paid', 'due', 'undecided', 'declined'], method: 'direct' },
+  {
+    step: 'undo',
+    icon: 'undo',
+    title: 'Undo a mistaken record',
+    when: ['paid', 'due', 'undecided', 'declined'],
+    method: 'direct',
+  },
 ];
 
 /** Gives a function that lists what the caller can do to a payment as committee, likeliest first. */
@@ -75,6 +92,9 @@ export function useTreasurerTools() {
   const tools = useClub().can.includes('payment.manage') ? TOOLS : [];
   return (payment) =>
     tools
-      .filter(({ when, method = payment.method }) => when.includes(standingOf(payment)) && method === payment.method)
+      .filter(
+        ({ when, method = payment.method }) =>
+          when.includes(standingOf(payment)) && method === payment.method,
+      )
       .map(({ step, icon, title }) => ({ icon, title, onPress: () => steps[step](payment) }));
 }

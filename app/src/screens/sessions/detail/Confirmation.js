@@ -1,22 +1,17 @@
 import { formatShortDay, localDay } from '#rules/dates.js';
-import { HOLD_MINUTES } from '#rules/places.js';
+import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
 import { useClub } from '../../../context/ClubContext';
+import { purchaseFor } from '../../../services/payments';
 import { usePushOffer } from '../../notifications/usePushOffer';
 import { BookingRow } from '../BookingRow';
 import { counted, dotted, timesOf } from '../words';
 
 // The first that fits any of the bookings speaks for them all.
 const OUTCOMES = [
-  {
-    status: 'pending_payment',
-    icon: 'clock-outline',
-    title: 'Your place is held',
-    next: `Pay within ${HOLD_MINUTES} minutes to keep it.`,
-  },
   { status: 'confirmed', icon: 'check-bold', title: 'Booking confirmed' },
   {
     status: 'waitlisted',
@@ -42,6 +37,7 @@ function LaterWeeks({ bookings }) {
 
 /** What came of pressing Book. */
 export function Confirmation({ session, bookings, onClose }) {
+  const navigation = useNavigation();
   const { timeZone } = useClub();
   const offerPushes = usePushOffer();
   const here = bookings.filter(({ sessionId }) => sessionId === session.id);
@@ -55,6 +51,11 @@ export function Confirmation({ session, bookings, onClose }) {
     offerPushes();
   }
 
+  function chooseHowToPay() {
+    onClose();
+    navigation.navigate('Checkout', purchaseFor(here[0]));
+  }
+
   return (
     <Sheet visible title={title} onClose={close} footer={<Button label="Done" onPress={close} />}>
       <EmptyState compact icon={icon} title={session.title} message={`${when}\n${session.venue}`} />
@@ -62,7 +63,12 @@ export function Confirmation({ session, bookings, onClose }) {
         <BookingRow bare key={booking.id} booking={booking} />
       ))}
       <LaterWeeks bookings={bookings.filter((booking) => !here.includes(booking))} />
-      {next && <Banner message={next} />}
+      {next && (
+        <Banner
+          message={next}
+          action={here[0].price > 0 && { label: 'Choose how to pay', onPress: chooseHowToPay }}
+        />
+      )}
     </Sheet>
   );
 }

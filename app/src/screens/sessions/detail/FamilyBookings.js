@@ -1,21 +1,27 @@
 import { hasStarted } from '#rules/places.js';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { layout } from '../../../components/layout';
 import { Section } from '../../../components/Section';
+import { PayForBooking } from '../../money/PayForBooking';
 import { BookingRow } from '../BookingRow';
 import { useAskToCancel } from '../useAskToCancel';
 
 function BookingActions({ booking }) {
   const askToCancel = useAskToCancel();
   return (
-    <Button
-      small
-      needsNetwork
-      kind="danger"
-      label="Cancel booking"
-      spokenLabel={`Cancel booking for ${booking.name}`}
-      onPress={() => askToCancel(booking)}
-    />
+    <View style={layout.wrap}>
+      <PayForBooking booking={booking} />
+      <Button
+        small
+        needsNetwork
+        kind="danger"
+        label="Cancel booking"
+        spokenLabel={`Cancel booking for ${booking.name}`}
+        onPress={() => askToCancel(booking)}
+      />
+    </View>
   );
 }
 

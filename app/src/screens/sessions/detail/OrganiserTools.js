@@ -53,6 +53,12 @@ export function OrganiserTools({ session, now }) {
         subtitle: takeUp(session),
         onPress: open('Attendees'),
       },
+    club.can.includes('payment.manage') &&
+      session.price > 0 && {
+        icon: 'cash-check',
+        title: 'Who has paid',
+        onPress: () => navigation.navigate('WhoHasPaid', { itemType: 'session', itemId: id }),
+      },
     club.can.includes('session.create') && {
       icon: 'content-copy',
       title: `Copy this ${kind}`,

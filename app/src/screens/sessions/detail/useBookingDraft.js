@@ -1,6 +1,8 @@
 import { isOpen } from '#rules/places.js';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useBook } from '../../../services/bookings';
+import { purchaseFor } from '../../../services/payments';
 
 /** Where only one of the family takes part in the club, a booking is surely for them. */
 function obviousChoice(family) {
@@ -10,9 +12,10 @@ function obviousChoice(family) {
 
 /**
  * The booking that is being put together on Session Detail: the `candidates` who could be booked, those
- * `chosen`, and, once `book` has succeeded, the bookings it `made`.
+ * `chosen`, and, once `book` has succeeded, the bookings it `made`. A held place leads to Checkout instead.
  */
 export function useBookingDraft(session, now) {
+  const navigation = useNavigation();
   const { mutateAsync } = useBook(session.id);
   const [ticked, setTicked] = useState(() => obviousChoice(session.family));
   const [everyWeek, setEveryWeek] = useState(false);
@@ -36,7 +39,9 @@ export function useBookingDraft(session, now) {
     const { items } = await mutateAsync({ personRefs, restOfRepeat: canRepeat && everyWeek });
     setTicked(obviousChoice(session.family));
     setEveryWeek(false);
-    setMade(items);
+    const held = items.find(({ status }) => status === 'pending_payment');
+    if (held) navigation.navigate('Checkout', purchaseFor(held));
+    else setMade(items);
   }
 
   return {

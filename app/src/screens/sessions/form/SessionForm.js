@@ -12,6 +12,7 @@ import { Loaded } from '../../../components/Loaded';
 import { useClub } from '../../../context/ClubContext';
 import { useMembers } from '../../../services/members';
 import { useCategories } from '../../../services/sessions';
+import { PriceWarning } from '../../money/NoWayToPay';
 import { counted } from '../words';
 import { useEndFollowsStart } from './useEndFollowsStart';
 import { LABELS } from './values';
@@ -108,6 +109,7 @@ export function SessionForm({ form, isNew }) {
           <NumberField {...field('capacity')} hint={`Up to ${LIMITS.capacity} people.`} />
           <PriceField {...field('price')} currency={currency} disabled={termsFixed} hint="0 makes it free." />
         </FieldRow>
+        {!termsFixed && <PriceWarning form={form} />}
         <CoachField disabled={termsFixed} />
       </FormSection>
     </FormScreen>
