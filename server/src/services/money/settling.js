@@ -42,15 +42,17 @@ async function canHavePlaceBack(call, { sessionId, personRef, cancelReason }) {
   return (await holdActivePeople(call, [personRef])).length > 0;
 }
 
+async function needsPaying(call, booking) {
+  if (booking.status === 'cancelled') return canHavePlaceBack(call, booking);
+  if (booking.status === 'waitlisted' || booking.paidWith !== 'payment') return false;
+  return !(await findPaymentKeptFor(call, booking.id));
+}
+
 async function buyPlace(call, payment) {
   const booking = await findStoredBooking(call, payment.bookingId);
   // Its person has been deleted since, and may still have owed for a session they came to.
   if (!booking) return !payment.dropped;
-  const needsIt =
-    booking.status === 'cancelled'
-      ? await canHavePlaceBack(call, booking)
-      : booking.paidWith === 'payment' && !(await findPaymentKeptFor(call, booking.id));
-  if (!needsIt) return false;
+  if (!(await needsPaying(call, booking))) return false;
   await dropPaymentsFor(call, [booking.id]);
   await confirmBookings(call, [booking], 'payment');
   return true;
