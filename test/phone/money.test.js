@@ -1,4 +1,4 @@
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
 import { addPaidSession, addPassType, startPayingClub } from '../support/money';
 import { enrol } from '../support/people';
 import { followLink, openAs, press, see, server, waitFor } from './phone';
