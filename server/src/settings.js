@@ -59,7 +59,10 @@ export const SETTINGS = {
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERTIFICATES: list.optional(),
   LOG_LEVEL: z
-    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
+    .enum(
+      ['trace', 'debug', 'info', 'warn', 'error', 'silent'],
+      'must be trace, debug, info, warn, error or silent',
+    )
     .default('info'),
 };
 

@@ -146,3 +146,15 @@ describe('an Idempotency-Key', () => {
     assert.doesNotMatch(kept.join(), /Wilhelmina/);
   });
 });
+
+test("the trace level logs each of a call's queries, and none of their values", async (t) => {
+  server.log.level = 'trace';
+  t.after(() => (server.log.level = 'info'));
+  await founder.get('/sessions?category=Madrigals');
+  const lines = server.logs.filter(({ msg }) => msg === 'queried');
+  assert.deepEqual(
+    lines.map(({ route }) => route),
+    ['GET /sessions', 'GET /sessions'],
+  );
+  assert.doesNotMatch(JSON.stringify(lines), new RegExp(`Madrigals|${founder.id}|${club.id}`));
+});

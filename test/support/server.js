@@ -13,8 +13,8 @@ const ERROR = pino.levels.values.error;
  * The real server in this process, with a database, a mailbox and a clock of its own.
  * `stop` fails if the server logged an error that the test did not take with `takeErrors`.
  */
-export async function startServer({ env = {} } = {}) {
-  const [database, mailbox] = await Promise.all([freshDatabase(), startMailbox()]);
+export async function startServer({ env = {}, database: given = freshDatabase() } = {}) {
+  const [database, mailbox] = await Promise.all([given, startMailbox()]);
   const clock = movableClock();
   const logs = [];
   const errors = [];
@@ -25,9 +25,9 @@ export async function startServer({ env = {} } = {}) {
     if (entry.level >= ERROR) errors.push(entry);
   }
 
+  const log = pino({}, { write });
   const fullEnv = { PORT: '0', SMTP_URL: mailbox.url, ...database.env, ...env };
-  const start = (more) =>
-    startHatstand({ settings: readSettings({ ...fullEnv, ...more }), clock, log: pino({}, { write }) });
+  const start = (more) => startHatstand({ settings: readSettings({ ...fullEnv, ...more }), clock, log });
   let running = await start().catch(async (error) => {
     await Promise.all([mailbox.stop(), database.drop()]);
     throw error;
@@ -40,6 +40,7 @@ export async function startServer({ env = {} } = {}) {
     env: fullEnv,
     clock,
     mailbox,
+    log,
     logs,
     takeErrors: () => errors.splice(0),
     transaction,

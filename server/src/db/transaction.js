@@ -52,6 +52,7 @@ export async function runTransaction(client, work, options) {
   const db = handleFor(({ name, text, rowMode, parsers = valueParsers }, values) => {
     // By now the connection may be serving another club's request.
     if (!open) throw new Error('This transaction has ended. Is an await missing?');
+    options.onQuery?.(text);
     return sendBatched(client, { name, text, rowMode, values, types: parsers });
   });
 

@@ -1,6 +1,7 @@
 // The one way in. Every HTTP call and socket event is an `ask`, which is
 // `{ token, clubId, params, query, body, idempotencyKey }`, answered here as its declaration says.
 import { admit } from './admit.js';
+import { nameOf } from './declarations.js';
 import { onlyOnce } from './idempotency.js';
 import { readInput } from './input.js';
 
@@ -35,7 +36,14 @@ async function inSteps(system, declaration, ask, channel) {
   return shape(declaration, result);
 }
 
+// A query's text holds none of its values.
+function loggingQueries(system, declaration) {
+  const onQuery = (query) => system.log.trace({ route: nameOf(declaration), query }, 'queried');
+  return { ...system, transaction: (work, options) => system.transaction(work, { ...options, onQuery }) };
+}
+
 /** `channel` is `{ request, response }` or `{ connection }`, for the few handlers that need it. */
 export function answer(system, declaration, ask, channel) {
-  return (declaration.steps ? inSteps : inOneTransaction)(system, declaration, ask, channel);
+  const parts = system.log.isLevelEnabled('trace') ? loggingQueries(system, declaration) : system;
+  return (declaration.steps ? inSteps : inOneTransaction)(parts, declaration, ask, channel);
 }
