@@ -63,6 +63,7 @@ export const type = {
   cardTitle: { fontSize: 15, lineHeight: 20, fontWeight: '700' },
   // Safari zooms the page when a focused input's text is under 16.
   input: { fontSize: 16, fontWeight: '400' },
+  message: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   body: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   meta: { fontSize: 12, lineHeight: 17, fontWeight: '400' },

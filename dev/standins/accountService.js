@@ -1,4 +1,4 @@
-import { clubActions } from '#rules/permissions.js';
+import { allowedActions, clubActions } from '#rules/permissions.js';
 import { CallError } from '../../app/src/utils/http';
 import { readStored, removeStored, storageKey, writeStored } from '../../app/src/utils/storage';
 
@@ -34,6 +34,11 @@ const clubs = [
 }));
 
 const NO_MONEY = { taken: 0, fees: 0, refunds: 0, net: 0, unpaid: 0, toRefund: 0, counts: {} };
+
+function announcementsOf({ id, role }) {
+  const thread = { id, kind: 'announcements', title: 'Announcements', muted: false, unread: 0 };
+  return { ...thread, can: allowedActions({ role, user }, 'thread', thread) };
+}
 
 const REFUSALS = {
   401: { code: 'not_signed_in', message: 'Sign in again to carry on.' },
@@ -71,7 +76,10 @@ export const accountService = {
     if (method !== 'GET') throw refusal(409);
     if (path === '/me') return user;
     if (path === '/payments/totals') return NO_MONEY;
-    if (path === '/club') return clubs.find((club) => club.id === clubId);
+    const club = clubs.find(({ id }) => id === clubId);
+    if (path === '/club') return club;
+    if (path === `/threads/${clubId}`) return announcementsOf(club);
+    if (path === '/threads') return { items: [announcementsOf(club)], next: null };
     return { items: path === '/clubs' ? clubs : [], next: null };
   },
 };

@@ -58,3 +58,5 @@ export async function conversation(server) {
 
 export const numbered = (prefix, count) =>
   Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
+
+export const threadPath = (club, thread) => `/c/${club.id}/chat/${thread.id}`;

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useConnection } from '../context/AccountContext';
+import { isBeingWatched } from '../services/conversation';
 import { syncPushToken } from '../services/devices';
 import { pushService } from '../services/pushService';
 import { onForeground } from '../utils/foreground';
@@ -25,7 +26,7 @@ export function Pushes() {
         // One that was on its way when someone else signed out is neither shown nor opened.
         const isMine = userId === connection.userId;
         if (isMine && tapped) open(path);
-        return isMine;
+        return isMine && !isBeingWatched(path);
       }),
     [connection, open],
   );

@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 // TanStack only knows of a browser's focus. AppState covers phones too.
@@ -11,3 +12,6 @@ focusManager.setEventListener((setFocused) => {
 export const onForeground = (listener) => focusManager.subscribe((focused) => focused && listener());
 
 export const onBackground = (listener) => focusManager.subscribe((focused) => focused || listener());
+
+export const useForeground = () =>
+  useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());

@@ -7,6 +7,7 @@ import { NEXT_SESSIONS, useSessions } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
 import { MoneyNotices } from '../money/MoneyNotices';
 import { UnpaidItems } from '../money/UnpaidItems';
+import { LatestAnnouncements } from '../chat/LatestAnnouncements';
 import { TodaysRegisters } from '../register/TodaysRegisters';
 import { RefusedBanner } from '../register/unsent';
 import { ComingUp } from './ComingUp';
@@ -42,6 +43,7 @@ export function Home() {
           <UnpaidItems />
           <MoneyNotices now={now} />
           {sessions.length > 0 && <NextBookings bookings={bookings} now={now} />}
+          <LatestAnnouncements now={now} />
           <ComingUp sessions={sessions} bookings={bookings} now={now} />
         </Screen>
       )}

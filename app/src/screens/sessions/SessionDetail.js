@@ -6,6 +6,7 @@ import { useClub } from '../../context/ClubContext';
 import { useSession } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
 import { ClashWarning } from '../agenda/ClashWarning';
+import { OpenThread } from '../chat/OpenThread';
 import { RegisterCard, TakeRegister } from '../register/TakeRegister';
 import { AttendeeChoice } from './detail/AttendeeChoice';
 import { BookBar } from './detail/BookBar';
@@ -47,6 +48,7 @@ function SessionPage({ navigation, session, onRefresh }) {
       {draft.candidates.length > 0 && <ClashWarning sessionId={session.id} everyWeek={draft.everyWeek} />}
       <AttendeeChoice session={session} draft={draft} />
       <SessionFacts session={session} now={now} />
+      <OpenThread session={session} />
       <OrganiserTools session={session} now={now} />
       {draft.made && <Confirmation session={session} bookings={draft.made} onClose={draft.dismiss} />}
     </Screen>

@@ -1,6 +1,7 @@
 import { openAs, press, screen, see, type } from './phone';
 
 jest.mock('../../app/src/services/accountService', () => require('../../dev/standins/accountService'));
+jest.mock('../../app/src/services/chatService', () => require('../../dev/standins/chatService'));
 
 test('the accounts stand-in gives a role in each of two clubs, and a 403 or a 401 on demand', async () => {
   await openAs(null);
@@ -18,4 +19,17 @@ test('the accounts stand-in gives a role in each of two clubs, and a 403 or a 40
   globalThis.accountStandIn.refuseWith(401);
   await press(/^Switch club/);
   await see("You've been signed out");
+});
+
+test('the chat stand-in echoes a message in memory, and deletes one', async () => {
+  await openAs({ email: 'anyone@example.org', password: 'anything at all' });
+  for (const name of ['Stand-in Strikers', 'Chat', 'Announcements']) await press(name);
+  await type('Message', 'Is anybody there?');
+  await press('Send');
+  await see('Echo');
+  expect(await see('Is anybody there?')).toHaveLength(2);
+
+  for (const name of ['Options for your message', 'Delete message', 'Delete']) await press(name);
+  await see('Message deleted');
+  expect(await see('Is anybody there?')).toHaveLength(1);
 });
