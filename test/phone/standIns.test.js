@@ -1,7 +1,7 @@
 import { openAs, press, screen, see, type } from './phone';
 
 jest.mock('../../app/src/services/accountService', () => require('../../dev/standins/accountService'));
-jest.mock('../../app/src/services/chatService', () => require('../../dev/standins/chatService'));
+jest.mock('../../app/src/services/messagingService', () => require('../../dev/standins/messagingService'));
 
 test('the accounts stand-in gives a role in each of two clubs, and a 403 or a 401 on demand', async () => {
   await openAs(null);

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useConnection } from '../context/AccountContext';
 import { useClub } from '../context/ClubContext';
-import { chatService } from './chatService';
+import { messagingService } from './messagingService';
 import { keyOf, useClubQuery } from './queries';
 import {
   fromNewest,
@@ -32,10 +32,10 @@ function createConversation(place) {
 
   async function read() {
     if (isCurrent && held()) {
-      const changes = await chatService.readChanges(place, held().counter);
+      const changes = await messagingService.readChanges(place, held().counter);
       if (!changes.next) return withChanges(held(), changes);
     }
-    const page = await chatService.readMessages(place);
+    const page = await messagingService.readMessages(place);
     isCurrent = true;
     return fromNewest(held(), page);
   }
@@ -52,7 +52,7 @@ function createConversation(place) {
 
     watch() {
       const address = `/c/${place.clubId}/chat/${place.threadId}`;
-      const leave = chatService.join(place, hear);
+      const leave = messagingService.join(place, hear);
       watchedPaths.add(address);
       return () => {
         watchedPaths.delete(address);
@@ -63,7 +63,7 @@ function createConversation(place) {
     async readOlder() {
       const oldest = () => held().items.at(-1).position;
       const from = oldest();
-      const page = await chatService.readMessages(place, from);
+      const page = await messagingService.readMessages(place, from);
       if (oldest() !== from) return;
       const isStale = page.counter < held().counter;
       change(withOlder, page);
@@ -75,8 +75,8 @@ function createConversation(place) {
       return catchUp();
     },
 
-    send: async (unsent) => void change(withMessages, [await chatService.send(place, unsent)]),
-    remove: async ({ id }) => void change(withMessages, [await chatService.remove(place, id)]),
+    send: async (unsent) => void change(withMessages, [await messagingService.send(place, unsent)]),
+    remove: async ({ id }) => void change(withMessages, [await messagingService.remove(place, id)]),
 
     end() {
       const { dataUpdatedAt: updatedAt, data } = cache.client.getQueryState(keyOf({ path })) ?? {};
@@ -101,6 +101,6 @@ export function useConversation(threadId) {
 }
 
 export function useChatConnected() {
-  const { subscribe, isConnected } = chatService.linkOf(useConnection());
+  const { subscribe, isConnected } = messagingService.linkOf(useConnection());
   return useSyncExternalStore(subscribe, isConnected);
 }

@@ -42,7 +42,7 @@ async function readAll(place) {
   return { items, counter, next: null };
 }
 
-export const chatService = {
+export const messagingService = {
   linkOf: () => ({ isConnected: isOnline, subscribe: onOnlineChange }),
   join: (place, listener) => threadAt(place).subscribe(listener),
   readMessages: readAll,

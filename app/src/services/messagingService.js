@@ -59,7 +59,7 @@ const read =
       params: { after },
     });
 
-export const chatService = {
+export const messagingService = {
   /** `{ isConnected(), subscribe(listener) }`, for the link that all of a person's threads share. */
   linkOf: (connection) => connection.socket,
 
