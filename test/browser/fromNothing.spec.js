@@ -1,20 +1,8 @@
 import { newAddress } from '../support/people.js';
 import { expect, test } from './fixtures.js';
-import { handsOn } from './support/hands.js';
+import { register } from './support/newcomer.js';
 
 const CLUB = 'Marden Bell Ringers';
-
-async function register(server, page, name, email) {
-  const { press, type } = handsOn(page);
-  await press('Register');
-  await type('Name', name);
-  await type('E-mail', email);
-  await type('Password', 'kettle badger lantern');
-  await press('Register');
-  await type('Code', await server.mailbox.nextCode(email));
-  await press('Verify');
-  return { page, press, type };
-}
 
 const expectRole = ({ page }, role) =>
   expect(page.getByRole('button', { name: `Switch club. ${CLUB}, ${role}` })).toBeVisible();

@@ -102,7 +102,7 @@ export default [
     route: 'Attendance',
     who: 'sam',
     at: attendance(),
-    steps: pressing('Choose dates'),
+    steps: pressing('Dates…'),
     shows: 'Last day',
   },
   {

@@ -6,7 +6,7 @@ import { DateField } from './form/DateField';
 import { FormSheet } from './form/FormSheet';
 import { useForm } from './form/useForm';
 
-const OWN = 'Choose dates';
+const OWN = 'Dates…';
 
 /** The ready-made ranges, by name. Each ends today. */
 export const rangesTo = (to) => ({
@@ -24,7 +24,7 @@ function RangeSheet({ value, onChange, onClose }) {
   }
   const form = useForm({ schema: dayRange, defaults: value, onSubmit, guard: false, needsNetwork: false });
   return (
-    <FormSheet visible form={form} title={OWN} saveLabel="Show" onClose={onClose}>
+    <FormSheet visible form={form} title="Choose dates" saveLabel="Show" onClose={onClose}>
       <DateField name="from" label="First day" />
       <DateField name="to" label="Last day" />
     </FormSheet>

@@ -5,7 +5,8 @@ import { keyOf, readEveryPage, useClubQuery } from './queries';
 
 const PATH = '/registers';
 const EVERY_REGISTER = { queryKey: [PATH] };
-const HOUR_MS = 3_600_000;
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
 
 // The socket says when these change. The interval only moves the week along.
 const KEPT = { store: 'first', staleTime: HOUR_MS, refetchInterval: HOUR_MS };
@@ -51,7 +52,7 @@ export function useKeptRegisters() {
     if (!signal.aborted) keepOnly(client, registers);
     return registers.map((register) => summarise(register, userId));
   }
-  return useClubQuery(PATH, { ...KEPT, queryFn });
+  return useClubQuery(PATH, { ...KEPT, staleTime: MINUTE_MS, queryFn });
 }
 
 /** Everyone who could walk in, as `{ personRef, name }`. */

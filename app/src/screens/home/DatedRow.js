@@ -10,9 +10,10 @@ export function DatedRow({ session, now, ...row }) {
   const navigation = useNavigation();
   const { timeZone } = useClub();
   const day = localDay(session.startsAt, timeZone);
+  const today = localDay(now, timeZone);
   return (
     <Row
-      left={<DateTile day={day} strong={day <= localDay(now, timeZone)} />}
+      left={<DateTile day={day} strong={day <= today && today <= localDay(session.endsAt, timeZone)} />}
       title={session.title}
       subtitle={dotted(timesOf(session, timeZone), session.venue)}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}

@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Initials } from '../../components/Initials';
-import { layout } from '../../components/layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useWide } from '../../components/useWide';
@@ -14,7 +13,7 @@ import { MarkToggle } from './MarkToggle';
 import { takerName } from './words';
 
 // With less room than this for the name, the keys drop below it.
-const NAME_ROOM = 104;
+const NAME_ROOM = 100;
 
 function stateOf({ line, local }, userId, timeZone) {
   if (local?.refused) return { icon: 'alert-circle', colour: 'bad', words: 'Refused', detail: local.refused };
@@ -49,14 +48,18 @@ export const RegisterRow = memo(function RegisterRow({ onMark, ...row }) {
         </Text>
         <View style={styles.state}>
           <Icon name={icon} size={14} colour={colour} />
-          <Text variant="meta" colour={colour} style={[layout.fill, styles.bold]}>
+          <Text variant="meta" colour={colour} style={styles.bold}>
             {words}
           </Text>
+          <Text
+            variant="meta"
+            colour="body"
+            numberOfLines={local?.refused ? undefined : 1}
+            style={{ flexGrow: 1, flexBasis: nameRoom }}
+          >
+            {detail}
+          </Text>
         </View>
-        {/* One line in every state but a refusal, so that a tap moves no row from under the thumb. */}
-        <Text variant="meta" colour="body" numberOfLines={local?.refused ? undefined : 1}>
-          {detail}
-        </Text>
       </View>
       <MarkToggle name={name} value={mark} onChange={(chosen) => onMark([row], chosen)} />
       {line?.overturned && (
@@ -82,8 +85,9 @@ const styles = StyleSheet.create({
   },
   initials: { marginRight: space.xs },
   // Beside the keys it takes nearly all the spare room. Below it, they take the whole line.
-  words: { flexGrow: 3, flexShrink: 1, maxWidth: '100%' },
-  state: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  words: { flexGrow: 5, flexShrink: 1, maxWidth: '100%' },
+  // It is as tall in every state but a refusal, so that a tap moves no row from under the thumb.
+  state: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   bold: { fontWeight: '700' },
   dispute: { width: '100%' },
 });

@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
-import { colours, radius, space, tones } from '../../theme';
+import { colours, radius, space } from '../../theme';
 import { dotted } from '../sessions/words';
-import { MARK_LOOKS } from './words';
 
-const CAME_FIRST = ['present', 'late', 'absent'];
+const BARS = { present: colours.good, late: colours.gold, absent: colours.bad };
 
 /** A bar and its words, for `{ present, late, absent, unmarked }`. Someone who was late came. */
 export function Tally({ of: tally }) {
   const { present, late, absent, unmarked = 0 } = tally;
-  const marks = CAME_FIRST.filter((mark) => tally[mark] > 0);
+  const marks = Object.keys(BARS).filter((mark) => tally[mark] > 0);
   if (marks.length === 0) {
     return (
       <Text variant="meta" colour={unmarked > 0 ? 'waiting' : 'quiet'}>
@@ -22,10 +21,7 @@ export function Tally({ of: tally }) {
       <View style={styles.gauge}>
         <View style={styles.bar}>
           {marks.map((mark) => (
-            <View
-              key={mark}
-              style={{ flex: tally[mark], backgroundColor: tones[MARK_LOOKS[mark].tone].ink }}
-            />
+            <View key={mark} style={{ flex: tally[mark], backgroundColor: BARS[mark] }} />
           ))}
         </View>
         <Text variant="label" colour="navy" style={styles.share}>
