@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { requireNativeModule } from 'expo';
+import { requireOptionalNativeModule } from 'expo';
 import { setUpRegister } from '../support/registers';
 import { openAs, press, restart, screen, see, server, setAppState, setOffline, waitFor } from './phone';
 
@@ -26,7 +26,7 @@ test('three marks taken offline outlast a restart, and move from local to synced
 });
 
 test('the screen stays awake for the register, and a phone locked without Save still sends it', async () => {
-  const keepAwake = requireNativeModule('ExpoKeepAwake');
+  const keepAwake = requireOptionalNativeModule('ExpoKeepAwake');
   const { coach, path, onServer } = await setUpRegister(server);
   await openAs(coach, path);
   await press('Late: Ben');

@@ -125,4 +125,11 @@ export default [
     at: lastWeek(''),
     shows: 'Marked late',
   },
+  {
+    name: 'marks on past bookings',
+    route: 'Sessions',
+    who: 'marcus',
+    at: inFootball(() => 'sessions?mine=1&past=1'),
+    shows: 'Tobi Adeyemi: late',
+  },
 ];

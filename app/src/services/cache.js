@@ -59,9 +59,13 @@ export function createCache(key, room) {
       persistQueryClientSubscribe(persistence);
     });
 
-  function refetch(what) {
+  /** `skipBackground` leaves out what is only kept for later, so that no button waits for it. */
+  function refetch(what, { skipBackground } = {}) {
     const predicate = ({ queryKey: [path] }) => !what || what.includes(path.split(/[/?]/)[1]);
-    const queries = client.getQueryCache().findAll({ predicate });
+    const queries = client
+      .getQueryCache()
+      .findAll({ predicate })
+      .filter(({ meta }) => !(skipBackground && meta?.background));
     return Promise.all(queries.map((query) => readAgain(client, query)));
   }
 

@@ -48,9 +48,10 @@ export function createCaches(userId) {
     of,
 
     /** Refetches, for the account and any club named, the paths that start with a word of `what`, or all. */
-    refetch: ({ clubId, what }) => Promise.all([account.refetch(what), byClub.get(clubId)?.refetch(what)]),
+    refetch: ({ clubId, what }, how) =>
+      Promise.all([account.refetch(what), byClub.get(clubId)?.refetch(what, how)]),
 
-    refetchEverywhere: (what) => Promise.all(everyCache().map((cache) => cache.refetch(what))),
+    refetchEverywhere: (what, how) => Promise.all(everyCache().map((cache) => cache.refetch(what, how))),
 
     /** Wipes every club but these from the device, and shares the room among them. */
     keepOnly(clubIds) {

@@ -12,7 +12,7 @@ const LONGEST_WAIT_MS = 60_000;
 // Only these answers of our own server are final. Any other, a hotel Wi-Fi's 403 included, is tried again.
 const REASONS = {
   not_in_club: 'You are no longer in this club',
-  forbidden: 'You are no longer the coach of this session',
+  forbidden: 'You are no longer the coach of this session, or your role has changed',
   not_found: 'The session no longer exists',
   invalid: 'The server could not read them',
 };

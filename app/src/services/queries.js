@@ -36,7 +36,8 @@ function useChange(clubId, describe, { changes, ...options } = {}) {
   const { attempt, caches } = useConnection();
   async function mutationFn(input) {
     const reply = await attempt({ method: 'POST', clubId, ...describe(input) });
-    await (clubId ? caches.refetch({ clubId, what: changes }) : caches.refetchEverywhere(changes));
+    const how = { skipBackground: true };
+    await (clubId ? caches.refetch({ clubId, what: changes }, how) : caches.refetchEverywhere(changes, how));
     return reply;
   }
   return useMutation({ mutationFn, ...options }, caches.of(clubId).client);

@@ -24,6 +24,7 @@ const listedSession = z.object({
   updatedAt: out.instant,
   placesLeft: out.count,
   familyStatus: out.text.nullable(),
+  familyMarks: z.array(z.object({ personRef: out.id, name: out.text, mark: out.text })).optional(),
   threadId: out.id,
   can: out.can,
 });

@@ -2,6 +2,7 @@
 import { sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
+import { inFamily } from './family.js';
 import { isLive } from './places.js';
 
 // At the very same time, present beats late and late beats absent, which is the alphabet backwards.
@@ -12,6 +13,13 @@ export const standingMark = (sessionId, personRef) => sql`(
   select mark from attendance_records record
   where record.session_id = ${sessionId} and record.person_ref = ${personRef}
   order by ${WINNER_FIRST} limit 1)`;
+
+/** The marks of one user's family at one session, as `[{ personRef, name, mark }]`. */
+export const familyMarks = (sessionId, userId) => sql`(
+  select coalesce(json_agg(own order by name) filter (where mark is not null), '[]') from (
+    select relative.id as "personRef", name, ${standingMark(sessionId, sql`relative.id`)} as mark
+    from people relative where ${inFamily(sql`relative.id`, userId)}
+  ) own)`;
 
 /** A query with a line for everyone who has a place on the session or a mark at it. */
 export const linesOf = (sessionId, now) => sql`

@@ -4,6 +4,7 @@ import { bookings } from '../db/schema/bookings.js';
 import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
 import { inFamily } from './family.js';
+import { familyMarks } from './marks.js';
 import { pagedBy } from './paging.js';
 import { earliestStart, firstOfFamily, isLive, placesLeft } from './places.js';
 
@@ -67,8 +68,9 @@ function bookedByFamily(filters) {
 function listQuery(db, filters) {
   const paging = pagedBy(filters.mine ? UNINDEXED_KEYS : KEYS, { descending: filters.past });
   const places = placesOf(db);
+  const marks = filters.past && { familyMarks: familyMarks(sessions.id, USER) };
   return db
-    .select(named({ ...listed, placesLeft: places.placesLeft, familyStatus: places.familyStatus }))
+    .select(named({ ...listed, ...marks, placesLeft: places.placesLeft, familyStatus: places.familyStatus }))
     .from(sessions)
     .crossJoinLateral(places)
     .where(and(eq(sessions.clubId, CLUB), filters.mine ? bookedByFamily(filters) : fitting(KEYS, filters)))

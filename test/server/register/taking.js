@@ -111,6 +111,12 @@ export default function taking(server) {
 
     const marks = (await parent.list('/bookings')).map(({ name, mark }) => `${name} ${mark}`);
     assert.deepEqual(marks.sort(), ['Ada late', 'Ben absent', 'Cy null']);
+
+    server.clock.advance({ hours: 2 });
+    const listedFor = async (person) =>
+      (await person.list('/sessions?past=1'))[0].familyMarks.map(({ name, mark }) => `${name} ${mark}`);
+    assert.deepEqual(await listedFor(parent), ['Ada late', 'Ben absent']);
+    assert.deepEqual(await listedFor(await enrol(club)), []);
   });
 
   test("Download my data has a family's marks, and tells a coach nothing of whom they marked", async () => {

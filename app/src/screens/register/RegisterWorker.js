@@ -6,6 +6,7 @@ import { ClubContext, useClubs } from '../../context/ClubContext';
 import { useLocalMarks } from '../../services/marks';
 import { startSending } from '../../services/markSender';
 import { isDisputedBy, useKeptRegisters, useWalkInNames } from '../../services/registers';
+import { askBeforeClosing } from '../../utils/browserTabs';
 import { counted } from '../sessions/words';
 import { disputeWords, reasonWords, refusedWords } from './words';
 
@@ -35,6 +36,9 @@ function Sending() {
   useEffect(() => {
     if (myClubs) connection.marks.forgetNamesOutside(myClubs.map(({ id }) => id));
   }, [connection, myClubs, refused.length]);
+
+  const onlyInMemory = all.some(({ unstored }) => unstored);
+  useEffect(() => (onlyInMemory ? askBeforeClosing() : undefined), [onlyInMemory]);
 
   useSignOutWarning(
     all.length > 0 &&

@@ -2,6 +2,7 @@ import { hasEnded, hasStarted } from '#rules/places.js';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../components/Pill';
 import { space } from '../../theme';
+import { MARK_LOOKS } from '../register/words';
 import { counted } from './words';
 
 const FEW_PLACES = 3;
@@ -41,6 +42,9 @@ export function SessionPills({ session, now }) {
     <Pills>
       <Pill {...availability(session, now)} />
       {session.familyStatus && <BookingPill booking={{ status: session.familyStatus }} />}
+      {session.familyMarks?.map(({ personRef, name, mark }) => (
+        <Pill key={personRef} {...MARK_LOOKS[mark]} label={`${name}: ${mark}`} />
+      ))}
       <ChangedPill status={session.status} />
       {session.kind === 'event' && <Pill label="Event" tone="gold" icon="star" />}
     </Pills>
