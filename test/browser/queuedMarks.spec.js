@@ -1,6 +1,6 @@
 import { editSession } from '../support/bookings.js';
-import { memberRow } from '../support/people.js';
-import { markAll, readLines, setUpRegister } from '../support/registers.js';
+import { memberRow, signInAgain } from '../support/people.js';
+import { markAll, marksOn, readLines, setUpRegister } from '../support/registers.js';
 import { test as base, expect } from './fixtures.js';
 import {
   button,
@@ -77,8 +77,10 @@ test('S6 marks survive an expired sign-in, unseen by the next person, and go out
   savedOffline,
   passTime,
 }) => {
-  const { page, club, coach, session, reconnect, onServer } = savedOffline;
+  const { page, club, coach, session, reconnect } = savedOffline;
   passTime({ days: 181 });
+  const committee = (await signInAgain(club.founder)).in(club);
+  const onServer = () => marksOn(committee, session);
   await reconnect();
   await signInOnWelcome(page, club.founder);
   await expect(switcher(page)).toContainText('Committee');
@@ -91,7 +93,7 @@ test('S6 marks survive an expired sign-in, unseen by the next person, and go out
 
   await signInOnWelcome(page, coach);
   await expect.poll(onServer).toEqual(ALL_PRESENT);
-  expect(await readLines(club.founder, session)).toMatchObject(Array(3).fill({ takenBy: coach.id }));
+  expect(await readLines(committee, session)).toMatchObject(Array(3).fill({ takenBy: coach.id }));
 });
 
 test('S6 signing out warns of unsent marks, and then leaves none on the device', async ({ savedOffline }) => {
