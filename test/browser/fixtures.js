@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { collectComplaints } from '../support/complaints.js';
 import { startServerWithStandIns } from '../support/standIns.js';
+import { signIn } from './support/frame.js';
 
 export { expect };
 
@@ -18,12 +19,6 @@ function listenTo(context, complaints) {
     if (!['warning', 'error'].includes(message.type())) return;
     complaints.hear(`${message.text()} (${message.location().url})`);
   });
-}
-
-/** Gives a browser the cookie that signing in on Welcome would. */
-async function signIn(context, { email, password }) {
-  const data = { email, password, cookie: true, deviceName: 'Chrome on Linux' };
-  await context.request.post('/auth/login', { data, failOnStatusCode: true });
 }
 
 export const test = base.extend({

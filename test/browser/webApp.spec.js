@@ -1,11 +1,12 @@
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { compressFolder } from '../../scripts/compress.js';
 import { BUILT_APP, filesIn } from '../../scripts/project.js';
 import { writeServiceWorker } from '../../scripts/serviceWorker.js';
 import { addSession, signUp, startClub } from '../support/people.js';
+import { assetsAmong, bytesOf, watchingReplies } from '../support/replies.js';
 import { test as base, expect } from './fixtures.js';
+import { installed } from './support/frame.js';
 
 const SERVER_DOWN = /net::ERR_CONNECTION_|status of 503/;
 
@@ -26,18 +27,8 @@ const test = base.extend({
   },
 
   /** Each reply that the server sends, the service worker's included. */
-  replies: async ({}, use) => {
-    const replies = [];
-    const note = ({ request, response }) =>
-      replies.push({ path: request.originalUrl, bytes: Number(response.getHeader('Content-Length') ?? 0) });
-    subscribe('http.server.response.finish', note);
-    await use(replies);
-    unsubscribe('http.server.response.finish', note);
-  },
+  replies: ({}, use) => watchingReplies(use),
 });
-
-const installed = (page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
 
 /** Gives the build a new script under a new name, and takes the old one away, as a release does. */
 async function makeNextRelease(folder) {
@@ -115,16 +106,14 @@ test('a first load is at most 700 KB, and a second fetches no asset', async ({
   await expect(page.getByText(title)).toBeVisible();
   await installed(page);
   const first = replies.splice(0);
-  const bytes = first.reduce((sum, reply) => sum + reply.bytes, 0);
+  const bytes = bytesOf(first);
   console.log(`First load: ${Math.round(bytes / 1000)} KB`);
   expect(first.filter(({ path, bytes }) => /index-.*\.js$|\.ttf$/.test(path) && bytes > 0)).toHaveLength(2);
   expect(bytes).toBeLessThanOrEqual(700_000);
 
   await page.reload();
   await expect(page.getByText(title)).toBeVisible();
-  const files = replies.filter(({ path }) => /^\/c\/|\.\w+$/.test(path.split('?')[0]));
-  // Asking whether the service worker has changed is how a release is found. The answer has no body.
-  expect(files.filter(({ path, bytes }) => path !== '/sw.js' || bytes > 0)).toEqual([]);
+  expect(assetsAmong(replies)).toEqual([]);
 });
 
 test('the content security policy stops a planted script, and a call to another origin', async ({

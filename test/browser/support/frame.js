@@ -23,6 +23,16 @@ export async function switchTo(page, club) {
   await expect(switcher(page)).toContainText(club.name);
 }
 
+/** Waits until the service worker has stored the app. */
+export const installed = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
+/** Gives a browser the cookie that signing in on Welcome would. */
+export async function signIn(context, { email, password }) {
+  const data = { email, password, cookie: true, deviceName: 'Chrome on Linux' };
+  await context.request.post('/auth/login', { data, failOnStatusCode: true });
+}
+
 export async function signInOnWelcome(page, { email, password }) {
   await page.getByLabel('E-mail', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
