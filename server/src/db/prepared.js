@@ -13,6 +13,8 @@ function keyedByColumn({ fields, rows }) {
   return rows.map((values) => {
     const row = {};
     for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+    // V8 may have put the driver's arrays in its old space, where they would keep every value alive.
+    values.length = 0;
     return row;
   });
 }
