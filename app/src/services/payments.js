@@ -21,6 +21,10 @@ export const purchaseFor = ({ sessionId, personRef }) => ({
 
 export const useUnpaid = () => useClubList(UNPAID.path);
 
+/** A purchase as the family's unpaid items list it, or else an empty object. */
+export const useUnpaidItem = ({ itemId, personRef }) =>
+  useUnpaid().data?.find((item) => item.itemId === itemId && item.personRef === personRef) ?? {};
+
 export const usePayments = (params, options) => useClubList('/payments', { params, ...options });
 
 export const useTotals = (params, options) => useClubQuery('/payments/totals', { params, ...options });

@@ -50,7 +50,7 @@ export default function memberships(server) {
     assert.deepEqual(await stateAt('2031-04-10T15:00Z'), ['expired', ['2031-04-10', null]]);
   });
 
-  test("a guardian buys a child's membership, which no other family sees", async () => {
+  test("a guardian buys a child's membership, which no other family sees, and keeps its payment if the child is removed", async () => {
     const { club, member } = await scene(server);
     const child = await addDependant(member);
     await enrol(club, 'member', { person: member, dependantIds: [child.id] });
@@ -69,6 +69,9 @@ export default function memberships(server) {
     ]) {
       assert.deepEqual(await other.list(path), []);
     }
+
+    await member.delete(`/dependants/${child.id}`);
+    assertHas((await member.list('/payments'))[0], { amount: 9000, personName: null });
   });
 
   test('a free plan starts at once, and makes no payment', async () => {

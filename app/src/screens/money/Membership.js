@@ -69,7 +69,8 @@ function OfferChoice({ person, itemType, currentId, offers, onChoose, onClose })
 }
 
 function Family({ navigation, memberships, passes, offers }) {
-  const family = useFamily();
+  const holdsAny = (person) => heldBy(person, [...memberships, ...passes]).length > 0;
+  const family = useFamily().sort((one, other) => holdsAny(other) - holdsAny(one));
   const today = localDay(useNow(), useClub().timeZone);
   const { data: unpaid = [] } = useUnpaid();
   const [choosing, setChoosing] = useState(null);

@@ -2,15 +2,14 @@ import { formatMoney } from '#rules/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { useClub } from '../../context/ClubContext';
-import { purchaseFor, useUnpaid } from '../../services/payments';
+import { purchaseFor, useUnpaidItem } from '../../services/payments';
 
 /** A button to whatever is left to do about paying for one of the family's bookings, if anything is. */
 export function PayForBooking({ booking }) {
   const navigation = useNavigation();
-  const { sessionId, personRef, name, status, price } = booking;
+  const { name, status, price } = booking;
   const amount = formatMoney(price, useClub().currency);
-  const { paymentId } =
-    useUnpaid().data?.find((item) => item.itemId === sessionId && item.personRef === personRef) ?? {};
+  const { paymentId } = useUnpaidItem(purchaseFor(booking));
   const checkOut = () => navigation.navigate('Checkout', purchaseFor(booking));
 
   const button = {

@@ -1,14 +1,16 @@
-import { formatDay, toLocal } from '#rules/dates.js';
+import { formatDay, formatTime, toLocal } from '#rules/dates.js';
 import { formatMoney } from '#rules/money.js';
 import { METHOD_NAMES, standingOf } from '#rules/payments.js';
+import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
+import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useAccount } from '../../context/AccountContext';
 import { useClubDetails } from '../../services/clubs';
-import { usePayment } from '../../services/payments';
+import { usePayment, useUnpaidItem } from '../../services/payments';
 import { ItemHero } from './ItemHero';
 import { Particulars } from './Particulars';
 import { HowToPay } from './payment/HowToPay';
@@ -16,6 +18,7 @@ import { Outcome } from './payment/Outcome';
 import { PayerAction, usePayerOptions } from './payment/PayerActions';
 import { useTreasurerTools } from './payment/useTreasurerTools';
 import { RefundPolicy } from './RefundPolicy';
+import { ITEM_ICONS } from './words';
 
 function linesOf(payment, { name, can, currency, timeZone }) {
   function when(instant) {
@@ -33,6 +36,13 @@ function linesOf(payment, { name, can, currency, timeZone }) {
     Reference: payment.reference,
     "Club's fee": showsFee && formatMoney(payment.fee, currency),
   };
+}
+
+function HeldUntil({ item, timeZone }) {
+  const { heldUntil } = useUnpaidItem(item);
+  return heldUntil ? (
+    <Pill tone="gold" icon="timer-outline" label={`Place held until ${formatTime(heldUntil, timeZone)}`} />
+  ) : null;
 }
 
 function Options({ title, options }) {
@@ -53,10 +63,17 @@ function PaymentPage({ payment, club, onRefresh }) {
   const payerOptions = usePayerOptions(payment);
   const toolsFor = useTreasurerTools();
   const standing = standingOf(payment);
+  const navigation = useNavigation();
+  const openSession = () =>
+    navigation.navigate('SessionDetail', { sessionId: payment.itemId }, { pop: true });
 
   return (
     <Screen
-      hero={<ItemHero item={payment} />}
+      hero={
+        <ItemHero item={payment}>
+          {isOwn && !payment.paidAt && <HeldUntil item={payment} timeZone={club.timeZone} />}
+        </ItemHero>
+      }
       footer={isOwn && <PayerAction payment={payment} />}
       onRefresh={onRefresh}
     >
@@ -65,6 +82,11 @@ function PaymentPage({ payment, club, onRefresh }) {
       {standing === 'undecided' && <RefundPolicy club={club} />}
       <Options title="For the committee" options={toolsFor(payment)} />
       <Particulars lines={linesOf(payment, club)} />
+      {payment.bookingId && (
+        <Card rows>
+          <Row icon={ITEM_ICONS.session} title="See the session" onPress={openSession} />
+        </Card>
+      )}
       {isOwn && <Options title="Changed your mind?" options={payerOptions} />}
     </Screen>
   );

@@ -24,6 +24,7 @@ function UnpaidRow({ item }) {
   return (
     <Row
       lines={2}
+      chevron={false}
       icon={ITEM_ICONS[itemType]}
       tone="waiting"
       title={itemName}

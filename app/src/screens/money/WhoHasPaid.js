@@ -117,7 +117,13 @@ export function WhoHasPaid({ navigation, route: { params } }) {
     <Screen
       scroll={false}
       top={top}
-      fab={{ label: 'Record a payment', icon: 'cash-plus', onPress: () => recordFor(null) }}
+      fab={
+        view !== 'nonMembers' && {
+          label: 'Record a payment',
+          icon: 'cash-plus',
+          onPress: () => recordFor(null),
+        }
+      }
     >
       {view === 'nonMembers' ? (
         <NonMembers search={search} options={options} onRecord={recordFor} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Initials } from '../../../components/Initials';
 import { List } from '../../../components/List';
+import { useWide } from '../../../components/useWide';
 import { useClub } from '../../../context/ClubContext';
 import { usePayments } from '../../../services/payments';
 import { space } from '../../../theme';
@@ -41,28 +42,29 @@ function LedgerRow({ payment, tool }) {
   const { timeZone } = useClub();
   const { id, personRef, personName, payerName, method, reference } = payment;
   const name = personName ?? payerName;
+  const wide = useWide();
+  const button = tool && (
+    <Button
+      small
+      needsNetwork
+      kind="secondary"
+      icon={tool.icon}
+      label={tool.title}
+      spokenLabel={`${tool.title}: ${name}`}
+      onPress={tool.onPress}
+    />
+  );
   return (
     <>
       <PaymentRow
         payment={payment}
         left={<Initials round id={personRef ?? id} name={name} />}
         title={name}
+        action={wide && button}
         subtitle={itemLine(payment, timeZone)}
         note={dotted(method === 'card' ? METHOD_NAMES.card : reference, name !== payerName && payerName)}
       />
-      {tool && (
-        <View style={styles.tool}>
-          <Button
-            small
-            needsNetwork
-            kind="secondary"
-            icon={tool.icon}
-            label={tool.title}
-            spokenLabel={`${tool.title}: ${name}`}
-            onPress={tool.onPress}
-          />
-        </View>
-      )}
+      {button && !wide && <View style={styles.tool}>{button}</View>}
     </>
   );
 }
@@ -91,5 +93,6 @@ export function Ledger({ filters, show, options, header }) {
 }
 
 const styles = StyleSheet.create({
-  tool: { alignItems: 'flex-end', paddingHorizontal: space.card, paddingBottom: space.md },
+  // Under the row's words, where the floating button never covers it.
+  tool: { alignItems: 'flex-start', paddingLeft: 66, paddingRight: space.card, paddingBottom: space.md },
 });

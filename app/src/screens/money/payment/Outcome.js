@@ -22,7 +22,10 @@ const MESSAGES = {
   waitlisted: () =>
     'Nothing is owed yet. If a place comes free, the booking is confirmed and this falls due.',
   cancelled: () => 'Nothing is owed.',
-  due: () => 'What this was for is cancelled, or was paid for in another way. The club owes the money back.',
+  due: ({ dropped }) =>
+    dropped
+      ? 'What this was for is cancelled, or was paid for in another way. The club owes the money back.'
+      : "The card provider didn't make the refund, so the committee must try again.",
   undecided: () => "The booking was cancelled. The committee decides on a refund, by the club's policy.",
   declined: () => 'The booking was cancelled, and the committee has decided not to refund it.',
   refunding: () => "We've asked the card provider for the refund, and will go on asking until it answers.",

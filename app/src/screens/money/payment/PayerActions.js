@@ -12,6 +12,8 @@ export function PayerAction({ payment }) {
   const startPayment = useStartPayment();
 
   async function retry() {
+    // A plan or pass may have a new price by now, or have been bought since, so Checkout shows it afresh.
+    if (!payment.bookingId) return navigation.replace('Checkout', purchaseOf(payment));
     const { id = payment.id } = await startPayment({ ...purchaseOf(payment), method: 'card' });
     navigation.setParams({ paymentId: id });
   }
