@@ -43,6 +43,12 @@ const inLivingMemory = [(value) => value >= '1900' && value < '2200', 'Enter a y
 /** A date with no time, as YYYY-MM-DD. */
 export const day = z.iso.date('Enter a date').refine(...inLivingMemory);
 
+/** For `.refine(...daysInOrder)` on `{ from, to }`. */
+export const daysInOrder = [
+  ({ from, to }) => !from || !to || from <= to,
+  { path: ['to'], error: 'This is before the first day' },
+];
+
 /** A moment sent to the server: ISO 8601 with any offset, read as UTC text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true, error: 'Enter a date and time' })

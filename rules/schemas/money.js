@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { day, id, price, requiredText, text } from './common.js';
+import { day, daysInOrder, id, price, requiredText, text } from './common.js';
 
 function countUpTo(most, noun) {
   const message = `Enter 1 to ${most} ${noun}`;
@@ -31,12 +31,7 @@ export const newPayment = purchase.extend({
   method: z.enum(['card', 'direct'], 'Choose card or direct').default('card'),
 });
 
-const inOrder = [
-  ({ from, to }) => !from || !to || from <= to,
-  { path: ['to'], message: 'The last day cannot be before the first' },
-];
-
-export const dayRange = z.object({ from: day.nullable(), to: day.nullable() }).refine(...inOrder);
+export const openDayRange = z.object({ from: day.nullable(), to: day.nullable() }).refine(...daysInOrder);
 
 export const paymentFilters = z
   .object({

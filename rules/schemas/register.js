@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { day, id, instant } from './common.js';
+import { day, daysInOrder, id, instant } from './common.js';
 
 export const MARKS = ['present', 'absent', 'late'];
 export const MARK_NAMES = { present: 'Present', absent: 'Absent', late: 'Late' };
@@ -18,6 +18,4 @@ export const newMarks = z.object({
 });
 
 /** The first and last day of a report, by the club's clocks. */
-export const dayRange = z
-  .object({ from: day, to: day })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'This is before the first day' });
+export const dayRange = z.object({ from: day, to: day }).refine(...daysInOrder);

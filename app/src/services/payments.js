@@ -2,7 +2,7 @@ import { standingOf } from '#rules/payments.js';
 import { useConnection } from '../context/AccountContext';
 import { useClub } from '../context/ClubContext';
 import { useDownload } from './downloads';
-import { paymentServiceFor } from './paymentService';
+import { checkoutServiceFor } from './checkoutService';
 import { useClubList, useClubMutation, useClubQuery } from './queries';
 
 const POLL_MS = 2000;
@@ -45,7 +45,7 @@ export function useStartPayment() {
   const connection = useConnection();
   const clubId = useClub().id;
   return (item) =>
-    paymentServiceFor(connection)
+    checkoutServiceFor(connection)
       .startPayment({ clubId, ...item })
       .finally(() => connection.caches.refetch({ clubId }));
 }

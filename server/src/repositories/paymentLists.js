@@ -3,6 +3,7 @@ import { and, eq, getTableColumns, gte, lt, not, or, sql } from 'drizzle-orm';
 import { clubMembers } from '../db/schema/members.js';
 import { awaitsRefund, payments } from '../db/schema/money.js';
 import { sessions } from '../db/schema/sessions.js';
+import { idsOf } from '../rows.js';
 import { matching } from './memberList.js';
 import { pagedBy } from './paging.js';
 
@@ -35,15 +36,19 @@ export async function findPayment({ db, clubId }, id) {
 
 const byOrFor = (who) => sql`(${payments.userId} = ${who} or ${payments.personRef} = ${who})`;
 
-function found(search, clubId) {
-  const named = and(eq(clubMembers.clubId, clubId), matching(search, [clubMembers.sortName]));
+// The people are found first, so that the database plans for how many there are.
+async function found({ db, clubId }, search) {
+  const named = await db
+    .select({ id: clubMembers.personRef })
+    .from(clubMembers)
+    .where(and(eq(clubMembers.clubId, clubId), matching(search, [clubMembers.sortName])));
   return or(
     eq(payments.reference, search.toUpperCase()),
-    byOrFor(sql`any(array(select ${clubMembers.personRef} from ${clubMembers} where ${named}))`),
+    byOrFor(sql`any(${sql.param(idsOf(named))}::uuid[])`),
   );
 }
 
-function fitting(clubId, { userId, itemType, itemId, personRef, since, before, show, search }) {
+async function fitting(call, { userId, itemType, itemId, personRef, since, before, show, search }) {
   const conditions = [
     userId && eq(payments.userId, userId),
     itemType && eq(payments.itemType, itemType),
@@ -52,14 +57,14 @@ function fitting(clubId, { userId, itemType, itemId, personRef, since, before, s
     since && gte(payments.datedAt, since),
     before && lt(payments.datedAt, before),
     SHOWN[show],
-    search && found(search, clubId),
+    search && (await found(call, search)),
   ];
-  return and(eq(payments.clubId, clubId), ...conditions.filter(Boolean));
+  return and(eq(payments.clubId, call.clubId), ...conditions.filter(Boolean));
 }
 
-export async function pageOfPayments({ db, clubId }, { after, limit, ...filters }) {
-  const rows = await selectPayments(db)
-    .where(and(fitting(clubId, filters), newestFirst.after(after)))
+export async function pageOfPayments(call, { after, limit, ...filters }) {
+  const rows = await selectPayments(call.db)
+    .where(and(await fitting(call, filters), newestFirst.after(after)))
     .orderBy(...newestFirst.order)
     .limit(limit + 1);
   return newestFirst.page(rows, limit);
@@ -81,8 +86,8 @@ export async function pageOfPaidSessions({ db, clubId }, { after, limit }) {
 const sumOf = (column, condition) => sql`coalesce(sum(${column}) filter (where ${condition}), 0)`;
 const countOf = (condition) => sql`count(*) filter (where ${condition})`;
 
-export async function sumPayments({ db, clubId }, filters) {
-  const [totals] = await db
+export async function sumPayments(call, filters) {
+  const [totals] = await call.db
     .select({
       taken: sumOf(payments.amount, wasTaken),
       fees: sumOf(payments.fee, wasTaken),
@@ -92,6 +97,6 @@ export async function sumPayments({ db, clubId }, filters) {
       counts: Object.fromEntries(Object.entries(SHOWN).map(([name, shown]) => [name, countOf(shown)])),
     })
     .from(payments)
-    .where(fitting(clubId, filters));
+    .where(await fitting(call, filters));
   return { ...totals, net: totals.taken - totals.fees - totals.refunds };
 }

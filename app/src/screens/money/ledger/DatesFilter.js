@@ -1,8 +1,9 @@
 import { addDays, addMonths, formatDay, localDay } from '#rules/dates.js';
-import { dayRange } from '#rules/schemas/money.js';
+import { openDayRange } from '#rules/schemas/money.js';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Chips } from '../../../components/Chips';
+import { formatRange } from '../../../components/DayRange';
 import { DateField } from '../../../components/form/DateField';
 import { FieldRow } from '../../../components/form/FormScreen';
 import { FormSheet } from '../../../components/form/FormSheet';
@@ -24,13 +25,13 @@ function periodsAround(today) {
 }
 
 function inWords(from, to) {
-  if (from && to) return `${formatDay(from)} to ${formatDay(to)}`;
+  if (from && to) return formatRange({ from, to });
   return from ? `From ${formatDay(from)}` : `Up to ${formatDay(to)}`;
 }
 
 function DatesSheet({ from = null, to = null, periods, period, onChoose, onClose }) {
   const form = useForm({
-    schema: dayRange,
+    schema: openDayRange,
     defaults: { from, to },
     guard: false,
     needsNetwork: false,

@@ -1,8 +1,8 @@
 import { addPlan, startPayingClub } from '../support/money';
 import { openAs, press, see, server } from './phone';
 
-jest.mock('../../app/src/services/paymentService', () =>
-  jest.requireActual('../../dev/standins/paymentService'),
+jest.mock('../../app/src/services/checkoutService', () =>
+  jest.requireActual('../../dev/standins/checkoutService'),
 );
 
 test('the stand-in for startPayment shows failed, pending and paid, and the server hears of none', async () => {

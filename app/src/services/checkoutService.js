@@ -1,7 +1,7 @@
 import { openCheckout } from '../utils/openCheckout';
 
 /** The payments interface. Screens reach it through useStartPayment(). */
-export const paymentServiceFor = (connection) => ({
+export const checkoutServiceFor = (connection) => ({
   /**
    * Takes `{ clubId, itemType, itemId, personRef, method }`. Gives `{ status }`, which is paid, failed or
    * pending, and the payment's `id` if one was made.
