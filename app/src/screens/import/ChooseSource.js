@@ -7,11 +7,13 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Field } from '../../components/form/Field';
 import { Input } from '../../components/Input';
+import { OfflineBar } from '../../components/OfflineBar';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useExportPeople } from '../../services/importing';
+import { useOnline } from '../../utils/online';
 import { pickFile } from '../../utils/pickFile';
 import { ColumnGuide } from './ColumnGuide';
 
@@ -19,7 +21,7 @@ const WAYS = [
   { value: 'file', label: 'From a file' },
   { value: 'paste', label: 'Paste rows' },
 ];
-const MOST = `${LIMITS.importRows.toLocaleString('en-GB')} rows and ${LIMITS.importBytes / 2 ** 20} MB`;
+const MOST = `${LIMITS.importRows.toLocaleString('en-GB')} rows and ${LIMITS.importBytes / 2 ** 20}\u00a0MB`;
 
 function PasteBox({ value, onChange }) {
   return (
@@ -39,6 +41,7 @@ function PasteBox({ value, onChange }) {
 }
 
 export function ChooseSource({ pasted, onPaste, onChoose }) {
+  const online = useOnline();
   const exportPeople = useExportPeople();
   const [way, setWay] = useState(pasted ? 'paste' : 'file');
   const [refusal, setRefusal] = useState(null);
@@ -67,6 +70,7 @@ export function ChooseSource({ pasted, onPaste, onChoose }) {
 
   return (
     <Screen footer={<Button key={way} needsNetwork {...action} />}>
+      {!online && <OfflineBar />}
       <Segmented label="Where the people are" options={WAYS} value={way} onChange={setWay} />
       {refusal?.way === way && <Banner tone="bad" title={refusal.title} message={refusal.message} />}
       <Card>

@@ -21,7 +21,7 @@ export function ColumnGuide() {
           icon="human-male-child"
           tone="good"
           title="For a child"
-          subtitle="Date of birth, Parent's name and Parent's e-mail"
+          subtitle="Parent's e-mail, Parent's name and Date of birth"
         />
       </Card>
     </Section>

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chips } from '../../components/Chips';
 import { List } from '../../components/List';
+import { OfflineBar } from '../../components/OfflineBar';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -11,6 +12,7 @@ import { usePress } from '../../components/usePress';
 import { useSnackbar } from '../../components/useSnackbar';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useImport } from '../../services/importing';
+import { useOnline } from '../../utils/online';
 import { counted } from '../sessions/words';
 import { DateQuestion } from './DateQuestion';
 import { ImportedRow, ProblemRow } from './PreviewRows';
@@ -60,6 +62,7 @@ function Source({ source: { fileName }, report: { people, unusedColumns }, onBac
 
 export function Preview({ source, report, onChange, onBack }) {
   const navigation = useNavigation();
+  const online = useOnline();
   const snackbar = useSnackbar();
   const askToSend = useAskToSend();
   const importing = useImport();
@@ -81,6 +84,7 @@ export function Preview({ source, report, onChange, onBack }) {
   const filters = groups.map(({ label, items }) => ({ value: label, label, count: items.length }));
   const header = (
     <>
+      {!online && <OfflineBar />}
       <Source source={source} report={report} onBack={onBack} />
       {report.dateQuestion && (
         <DateQuestion
