@@ -134,7 +134,12 @@ test('removal wipes the club from the device and moves the person to the picker'
   await expect.poll(() => storedText(page)).not.toContain(football.id);
 });
 
-test('a removal made while the app was closed is acted on when it opens', async ({ server, openAs }) => {
+test('a removal made while the app was closed is acted on when it opens', async ({
+  server,
+  openAs,
+  expectInConsole,
+}) => {
+  expectInConsole(/status of 403/);
   const { person, football, choir } = await inTwoClubs(server);
   const page = await openAs(person, `/c/${football.id}/sessions`);
   await expect.poll(() => storedText(page)).toContain(football.session.title);

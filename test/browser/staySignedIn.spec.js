@@ -1,4 +1,4 @@
-import { signUp, startClub } from '../support/people.js';
+import { addSession, signUp, startClub } from '../support/people.js';
 import { inTwoClubs } from '../support/twoClubs.js';
 import { expect, test } from './fixtures.js';
 import {
@@ -67,8 +67,13 @@ test('S5 with an expired token and no network, the app starts signed in with its
   const { person, football, choir } = await inTwoClubs(server);
   const page = await openAs(person, `/c/${choir.id}/sessions`, { serviceWorkers: 'allow' });
   await expect.poll(() => storedText(page)).toContain(choir.session.title);
+  // Too far off to be among the registers that the app stores, so only the list can have stored it.
+  const distant = await addSession(football, {
+    title: 'Summer tour',
+    startsAt: server.clock.after({ days: 90 }),
+  });
   await page.goto(`/c/${football.id}/sessions`);
-  await expect.poll(() => storedText(page)).toContain(football.session.title);
+  await expect.poll(() => storedText(page)).toContain(distant.title);
   await page.evaluate(() => navigator.serviceWorker.ready);
   await page.context().setOffline(true);
   passTime({ hours: 26 });

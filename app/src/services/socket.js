@@ -10,6 +10,12 @@ const SIGN_IN_REFUSED = 4401;
 // Spread out, so that a restarted server is not met by every device in the same instant.
 const backOff = (failures) => Math.min(30_000, 500 * 2 ** failures) * (0.5 + Math.random() / 2);
 
+// Browsers log a warning when a socket is closed while it is still opening.
+function abandon(wire) {
+  Object.assign(wire, { onopen: () => wire.close(), onmessage: null, onclose: null });
+  if (wire.readyState === WebSocket.OPEN) wire.close();
+}
+
 /**
  * The device's one socket, for all its clubs. Subscribers hear every frame from the server, and two of
  * our own: `{ type: 'connected' }` when a new connection is ready, and `{ type: 'disconnected' }`.
@@ -33,7 +39,7 @@ export function createSocket(getToken) {
 
   function hangUp() {
     clearTimeout(timer);
-    if (wire) Object.assign(wire, { onopen: null, onmessage: null, onclose: null }).close();
+    if (wire) abandon(wire);
     wire = null;
     renewing = false;
     if (!connected) return;
