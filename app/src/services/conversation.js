@@ -61,7 +61,7 @@ function createConversation(place) {
     },
 
     async readOlder() {
-      const oldest = () => held().items.at(-1).position;
+      const oldest = () => held()?.items.at(-1)?.position;
       const from = oldest();
       const page = await messagingService.readMessages(place, from);
       if (oldest() !== from) return;

@@ -6,6 +6,7 @@ import { laterRepeatIds, lockSessions, updateSessions } from '../repositories/se
 import { idsOf } from '../rows.js';
 import { cancelBookings, settlePlaces, tellOfSessions } from './bookingStates.js';
 import { demand } from './demand.js';
+import { tellClub } from './live.js';
 import { notify } from './notify.js';
 import { checkCoach, checkTiming, describeSession } from './sessions.js';
 
@@ -22,12 +23,18 @@ async function notifyConcerned(call, kind, sessions, bookings, data) {
   await notify(call, { kind, userIds, data: { sessionId: sessions[0].id, ...data } });
 }
 
+// A thread shows its session's title, time and venue.
+async function tellOfEdit(call) {
+  await tellOfSessions(call);
+  await tellClub(call, ['threads']);
+}
+
 async function cancelSessions(call, sessions) {
   await updateSessions(call, idsOf(sessions), { status: 'cancelled' });
   const bookings = await standingBookings(call, idsOf(sessions));
   await cancelBookings(call, bookings, 'session_cancelled');
   await notifyConcerned(call, 'session.cancelled', sessions, bookings, { later: sessions.length - 1 });
-  await tellOfSessions(call);
+  await tellOfEdit(call);
 }
 
 function checkCapacity({ capacity }, bookings) {
@@ -50,7 +57,7 @@ async function followChange(call, session, isNews) {
   const bookings = await standingBookings(call, [session.id]);
   checkCapacity(session, bookings);
   if (isNews) await notifyConcerned(call, 'session.changed', [session], bookings);
-  await tellOfSessions(call);
+  await tellOfEdit(call);
 }
 
 /** Edits or cancels a locked session. A field sent with the value that it already has is no change. */

@@ -82,6 +82,14 @@ export default (server) => {
     assert.equal(await unreadOf(tablet), 0);
   });
 
+  test("editing a session has open apps fetch its thread's details again", async () => {
+    const { club, session, ann } = await conversation(server);
+    const socket = await openSocket(ann);
+    await editSession(club.founder, session, { venue: 'Sports hall' });
+    await socket.next(({ what }) => what?.includes('threads'));
+    assert.equal((await ann.get(`/threads/${session.id}`)).venue, 'Sports hall');
+  });
+
   test('a read mark never moves back, nor past the end of the thread', async () => {
     const { session, ann, ben } = await conversation(server);
     const readTo = (counter) => ann.put(`/threads/${session.id}/read`, { counter });
