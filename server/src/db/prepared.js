@@ -49,6 +49,22 @@ export function prepared(name, query) {
 }
 
 /**
+ * For a query whose SQL depends on which filters are given: `query(db, filters)` may look at that, but not at
+ * their values. Each mix has a prepared statement, and so a plan, of its own: `statement(filters)(db, values)`.
+ */
+export function preparedByFilters(name, query) {
+  const statements = new Map();
+  return (filters) => {
+    const mix = [name, ...Object.keys(filters).filter((filter) => filters[filter])].join('_');
+    if (!statements.has(mix)) {
+      const statement = prepared(mix, (db) => query(db, filters));
+      statements.set(mix, statement);
+    }
+    return statements.get(mix);
+  };
+}
+
+/**
  * A selection whose columns are named as its fields. Prepared as `query.getSQL()`, its rows come straight from
  * the driver: for a page of wide rows, Drizzle's mapping takes as long as the query.
  */

@@ -1,14 +1,16 @@
 // Bookings as people see them.
 import { and, eq, gt, gte, sql } from 'drizzle-orm';
-import { prepared } from '../db/prepared.js';
+import { prepared, preparedByFilters } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
 import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
 import { headOfFamily, inFamily } from './family.js';
 import { standingMark } from './marks.js';
-import { pagedBy } from './paging.js';
+import { ANY_PAGE_ROWS, pagedBy } from './paging.js';
 import { earliestStart, firstOfFamily, isLive, onceLapsed } from './places.js';
 
+const CLUB = sql.placeholder('clubId');
+const USER = sql.placeholder('userId');
 const NOW = sql.placeholder('now');
 
 const keys = { startsAt: bookings.startsAt, sessionId: bookings.sessionId, id: bookings.id };
@@ -21,7 +23,7 @@ const position = sql`case when ${bookings.status} = 'waitlisted' then (
   where ahead.session_id = ${bookings.sessionId} and ahead.turn <= ${bookings.turn} and ahead.status = 'waitlisted'
 ) end`;
 
-const selectBookings = (db, now) =>
+const selectBookings = (db) =>
   db
     .select({
       id: bookings.id,
@@ -30,9 +32,9 @@ const selectBookings = (db, now) =>
       name: people.name,
       userId: headOfFamily,
       bookedBy: bookings.bookedBy,
-      status: onceLapsed(bookings.status, 'cancelled', now),
-      cancelReason: onceLapsed(bookings.cancelReason, 'hold_lapsed', now),
-      heldUntil: onceLapsed(bookings.heldUntil, null, now),
+      status: onceLapsed(bookings.status, 'cancelled', NOW),
+      cancelReason: onceLapsed(bookings.cancelReason, 'hold_lapsed', NOW),
+      heldUntil: onceLapsed(bookings.heldUntil, null, NOW),
       position,
       paidWith: bookings.paidWith,
       price: bookings.price,
@@ -49,7 +51,7 @@ const selectBookings = (db, now) =>
     .innerJoin(people, eq(people.id, bookings.personRef));
 
 const byIds = prepared('bookings', (db) =>
-  selectBookings(db, NOW)
+  selectBookings(db)
     .where(sql`${bookings.id} = any(${sql.placeholder('ids')}::uuid[])`)
     .orderBy(bookings.startsAt, bookings.turn),
 );
@@ -61,34 +63,31 @@ export async function findBooking(call, id) {
   return booking;
 }
 
+const pagingFor = (upcoming) => (upcoming ? soonestFirst : latestFirst);
+
+const ofFamily = preparedByFilters('family_bookings', (db, { upcoming, after }) => {
+  const { order, afterKeys } = pagingFor(upcoming);
+  const toCome = and(isLive(NOW), gte(bookings.startsAt, earliestStart(CLUB, NOW)), gt(sessions.endsAt, NOW));
+  const where = and(upcoming ? toCome : sql`true`, afterKeys(after));
+  const ids = firstOfFamily(bookings.id, { userId: USER, clubId: CLUB, where, order, limit: ANY_PAGE_ROWS });
+  return selectBookings(db)
+    .where(sql`${bookings.id} = any(${ids})`)
+    .orderBy(...order)
+    .limit(ANY_PAGE_ROWS);
+});
+
 /** Every booking of the caller's family, latest first; or only the live ones still to end, soonest first. */
 export async function listFamilyBookings({ db, clubId, user, now }, { upcoming, after, limit }) {
-  const paging = upcoming ? soonestFirst : latestFirst;
-  const toCome = and(
-    isLive(now),
-    gte(bookings.startsAt, earliestStart(clubId, now)),
-    gt(sessions.endsAt, now),
-  );
-  const where = and(upcoming ? toCome : sql`true`, paging.after(after));
-  const ids = firstOfFamily(bookings.id, {
-    userId: user.id,
-    clubId,
-    where,
-    order: paging.order,
-    limit: limit + 1,
-  });
-  const rows = await selectBookings(db, now)
-    .where(sql`${bookings.id} = any(${ids})`)
-    .orderBy(...paging.order)
-    .limit(limit + 1);
-  return paging.page(rows, limit);
+  const paging = pagingFor(upcoming);
+  const values = { clubId, userId: user.id, now, limit, ...paging.keysIn(after) };
+  return paging.page(await ofFamily({ upcoming, after })(db, values), limit);
 }
 
 const familyOn = prepared('family_bookings_on', (db) =>
-  selectBookings(db, NOW).where(
+  selectBookings(db).where(
     and(
       eq(bookings.sessionId, sql.placeholder('sessionId')),
-      inFamily(bookings.personRef, sql.placeholder('userId')),
+      inFamily(bookings.personRef, USER),
       isLive(NOW),
     ),
   ),

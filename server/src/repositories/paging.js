@@ -14,6 +14,12 @@ const SCHEMAS = {
 
 const row = (parts) => sql`(${sql.join(parts, sql`, `)})`;
 
+/** For a prepared query: a page's `limit`, and one more row to tell whether another page follows. */
+export const PAGE_ROWS = sql`${sql.placeholder('limit')}::int + 1`;
+
+/** The same, hidden from the planner, which then settles on one plan for every limit and keeps it. */
+export const ANY_PAGE_ROWS = sql`(select ${PAGE_ROWS})`;
+
 /**
  * Pages a list by its sort keys, so that a late page costs no more than the first. `keys` maps fields of
  * a row to their columns, or to `[expression, sqlType]`. Together they must tell any two rows apart.
@@ -39,7 +45,6 @@ export function pagedBy(keys, { descending = false } = {}) {
 
   return {
     read,
-    beyond,
     order: columns.map((column) => (descending ? desc : asc)(column)),
     after: (after) => (after ? beyond(read(after)) : undefined),
 
@@ -49,6 +54,11 @@ export function pagedBy(keys, { descending = false } = {}) {
         order by ${sql.join(this.order, sql`, `)} limit ${limit + 1}`);
       return this.page(rows, limit);
     },
+
+    /** `after` for a prepared query, which is then run with the values of `keysIn(after)`. */
+    afterKeys: (after) => (after ? beyond(fields.map((field) => sql.placeholder(field))) : undefined),
+    keysIn: (after) =>
+      after ? Object.fromEntries(read(after).map((key, index) => [fields[index], key])) : {},
 
     /** Makes `{ items, next }` from a query that asked for `limit + 1` rows. */
     page(rows, limit) {

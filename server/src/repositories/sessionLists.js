@@ -1,17 +1,16 @@
 import { and, eq, getTableColumns, gt, gte, lt, lte, sql } from 'drizzle-orm';
-import { named, prepared } from '../db/prepared.js';
+import { named, prepared, preparedByFilters } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
 import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
 import { inFamily } from './family.js';
 import { familyMarks } from './marks.js';
-import { pagedBy } from './paging.js';
+import { ANY_PAGE_ROWS, PAGE_ROWS, pagedBy } from './paging.js';
 import { earliestStart, firstOfFamily, isLive, placesLeft } from './places.js';
 
 const CLUB = sql.placeholder('clubId');
 const USER = sql.placeholder('userId');
 const NOW = sql.placeholder('now');
-const ROWS = sql`${sql.placeholder('limit')}::int + 1`;
 
 const KEYS = { startsAt: sessions.startsAt, id: sessions.id };
 // For a few sessions picked by id. The planner would otherwise walk the club's history to save sorting them.
@@ -47,7 +46,7 @@ function fitting(keys, { past, category, coaching, goingAhead, after }) {
     category && eq(sessions.category, sql.placeholder('category')),
     coaching && eq(sessions.coachId, USER),
     goingAhead && sql`${sessions.status} <> 'cancelled'`,
-    after && pagedBy(keys, { descending: past }).beyond([sql.placeholder('startsAt'), sql.placeholder('id')]),
+    pagedBy(keys, { descending: past }).afterKeys(after),
   ];
   return and(...conditions.filter(Boolean));
 }
@@ -59,12 +58,11 @@ function bookedByFamily(filters) {
     clubId: CLUB,
     where: and(isLive(NOW), fitting(keys, filters)),
     order: pagedBy(keys, { descending: filters.past }).order,
-    limit: ROWS,
+    limit: PAGE_ROWS,
   });
   return sql`${sessions.id} = any(${ids})`;
 }
 
-// As a subquery, the limit is hidden from the planner, which then settles on one plan and keeps it.
 function listQuery(db, filters) {
   const paging = pagedBy(filters.mine ? UNINDEXED_KEYS : KEYS, { descending: filters.past });
   const places = placesOf(db);
@@ -75,28 +73,16 @@ function listQuery(db, filters) {
     .crossJoinLateral(places)
     .where(and(eq(sessions.clubId, CLUB), filters.mine ? bookedByFamily(filters) : fitting(KEYS, filters)))
     .orderBy(...paging.order)
-    .limit(sql`(select ${ROWS})`);
+    .limit(ANY_PAGE_ROWS);
 }
 
-const statements = new Map();
-
-/** One prepared statement for each mix of filters, so that each has a plan of its own. */
-function statementFor(filters) {
-  const name = ['sessions', ...Object.keys(filters).filter((filter) => filters[filter])].join('_');
-  if (!statements.has(name))
-    statements.set(
-      name,
-      prepared(name, (db) => listQuery(db, filters).getSQL()),
-    );
-  return statements.get(name);
-}
+const list = preparedByFilters('sessions', (db, filters) => listQuery(db, filters).getSQL());
 
 export async function listSessions({ db, clubId, user, now }, { limit, ...filters }) {
   const { past, category, after } = filters;
   const paging = past ? latestFirst : soonestFirst;
-  const [startsAt, id] = after ? paging.read(after) : [];
-  const values = { clubId, userId: user.id, now, category, startsAt, id, limit };
-  return paging.page(await statementFor(filters)(db, values), limit);
+  const values = { clubId, userId: user.id, now, category, limit, ...paging.keysIn(after) };
+  return paging.page(await list(filters)(db, values), limit);
 }
 
 const inFull = prepared('session_in_full', (db) => {
@@ -138,7 +124,7 @@ const categories = prepared(
       select ends_at > ${NOW} from sessions where club_id = ${CLUB} and category <= name
       order by category desc, starts_at desc limit 1
     ) as upcoming
-    from found where name is not null offset 1 limit ${ROWS}`,
+    from found where name is not null offset 1 limit ${PAGE_ROWS}`,
 );
 
 /** The categories that the club has used, as `{ name, upcoming }`. */
