@@ -3,6 +3,7 @@ import { after, describe, test } from 'node:test';
 import { addDays } from '#rules/dates.js';
 import { book, cancelBooking, editSession, readBooking, readSession } from '../support/bookings.js';
 import { addDependant, addSession, enrol, signUp, startClub } from '../support/people.js';
+import { queriesOf } from '../support/queries.js';
 import { startServer } from '../support/server.js';
 
 const server = await startServer();
@@ -225,4 +226,22 @@ describe('holds', () => {
       ['confirmed 0', 'pending_payment 700'],
     );
   });
+});
+
+test("handing on a leaver's places tells of each one, in no more queries for four than for one", async () => {
+  const club = await startClub(await signUp(server));
+
+  async function leaveFrom(titles) {
+    const [leaver, next] = await Promise.all([enrol(club), enrol(club)]);
+    for (const title of titles) {
+      const session = await addSession(club, { title, capacity: 1 });
+      await book(leaver, session);
+      await book(next, session);
+    }
+    const queries = await queriesOf(server, 'POST /club/leave', () => leaver.post('/club/leave'));
+    for (const title of titles) await server.mailbox.next(next.email, new RegExp(title));
+    return queries;
+  }
+
+  assert.equal(await leaveFrom(['Sopranos', 'Altos', 'Tenors', 'Basses']), await leaveFrom(['Tutti']));
 });

@@ -9,6 +9,7 @@ import { sessions } from '../../server/src/db/schema/sessions.js';
 import { allContents } from '../support/catalogue.js';
 import { clientFor } from '../support/client.js';
 import { addSession, signUp, startClub } from '../support/people.js';
+import { queriesOf } from '../support/queries.js';
 import { startServer } from '../support/server.js';
 
 const server = await startServer();
@@ -147,14 +148,11 @@ describe('an Idempotency-Key', () => {
   });
 });
 
-test("the trace level logs each of a call's queries, and none of their values", async (t) => {
-  server.log.level = 'trace';
-  t.after(() => (server.log.level = 'info'));
-  await founder.get('/sessions?category=Madrigals');
-  const lines = server.logs.filter(({ msg }) => msg === 'queried');
-  assert.deepEqual(
-    lines.map(({ route }) => route),
-    ['GET /sessions', 'GET /sessions'],
+test("the trace level logs each of a call's queries, and none of their values", async () => {
+  assert.equal(
+    await queriesOf(server, 'GET /sessions', () => founder.get('/sessions?category=Madrigals')),
+    2,
   );
+  const lines = server.logs.filter(({ query }) => query);
   assert.doesNotMatch(JSON.stringify(lines), new RegExp(`Madrigals|${founder.id}|${club.id}`));
 });

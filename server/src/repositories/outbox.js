@@ -30,16 +30,28 @@ const insertForUsers = prepared(
     ),
     queued as (
       insert into ${outbox} (lane, kind, data, from_club_id, user_id, email, push_token_id, queued_at, due_at)
-      select lane, ${given('kind', 'text')}, ${given('data', 'text')}::jsonb, ${given('clubId', 'uuid')},
+      select lane, ${given('kind', 'text')}, data, ${given('clubId', 'uuid')},
         user_id, ${given('email', 'text')}, token_id, ${NOW}, ${NOW}
-      from targets
+      from targets, jsonb_array_elements(${given('dataByUser', 'jsonb')} -> user_id::text) data
     )
     select distinct lane from targets`,
 );
 
 /** Queues a push to each of the users' tokens if `pushed`, and a mail to the rest. Gives the lanes used. */
-export async function queueForUsers({ db, now, clubId }, { data, email = null, ...notice }) {
-  const rows = await insertForUsers(db, { ...notice, data: JSON.stringify(data), email, clubId, now });
+export async function queueForUsers({ db, now, clubId }, { groups, email = null, ...notice }) {
+  const byUser = new Map();
+  for (const { userIds, data } of groups) {
+    for (const id of new Set(userIds)) byUser.set(id, [...(byUser.get(id) ?? []), data]);
+  }
+  const dataByUser = JSON.stringify(Object.fromEntries(byUser));
+  const rows = await insertForUsers(db, {
+    ...notice,
+    userIds: [...byUser.keys()],
+    dataByUser,
+    email,
+    clubId,
+    now,
+  });
   return rows.map(({ lane }) => lane);
 }
 

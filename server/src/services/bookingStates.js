@@ -22,9 +22,11 @@ export async function notifyFamilies(call, kind, bookings) {
   for (const { sessionId, userId } of bookings) {
     families.set(sessionId, (families.get(sessionId) ?? new Set()).add(userId));
   }
-  for (const [sessionId, userIds] of families) {
-    await notify(call, { kind, userIds: [...userIds], data: { sessionId } });
-  }
+  const groups = [...families].map(([sessionId, userIds]) => ({
+    userIds: [...userIds],
+    data: { sessionId },
+  }));
+  await notify(call, { kind, groups });
 }
 
 async function changeState(call, bookings, state) {
