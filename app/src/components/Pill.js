@@ -19,7 +19,11 @@ export function Pill({ label, tone = 'info', icon, style }) {
   );
 }
 
+/** Pills side by side, under a row's words. */
+export const Pills = ({ children }) => <View style={styles.pills}>{children}</View>;
+
 const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.xs },
   holder: { flexDirection: 'row', alignItems: 'flex-start', maxWidth: '100%' },
   pill: {
     flexShrink: 1,

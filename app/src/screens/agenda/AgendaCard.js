@@ -4,12 +4,12 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Initials } from '../../components/Initials';
 import { layout } from '../../components/layout';
-import { Pill } from '../../components/Pill';
+import { Pill, Pills } from '../../components/Pill';
+import { ChangedPill } from '../../components/SessionPills';
 import { Text } from '../../components/Text';
 import { useOpen } from '../../navigation/useOpen';
 import { radius, space, tones } from '../../theme';
-import { ChangedPill, Pills } from '../sessions/pills';
-import { dotted, timesOf } from '../sessions/words';
+import { dotted, timesOf } from '../../utils/words';
 
 const PART_LOOKS = {
   confirmed: { tone: 'good', icon: 'check' },

@@ -3,7 +3,7 @@ import { formatShortDay, localDay } from '#rules/dates.js';
 import { Banner } from '../../components/Banner';
 import { Text } from '../../components/Text';
 import { useClashes } from '../../services/agenda';
-import { timesOf } from '../sessions/words';
+import { timesOf } from '../../utils/words';
 
 const MOST_SHOWN = 3;
 

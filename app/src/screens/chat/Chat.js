@@ -15,7 +15,7 @@ import { useBlocks, useReports } from '../../services/moderation';
 import { NEXT_SESSIONS, useSessions } from '../../services/sessions';
 import { useThreads } from '../../services/threads';
 import { useNow } from '../../utils/useNow';
-import { counted } from '../sessions/words';
+import { counted } from '../../utils/words';
 import { Reconnecting } from './Reconnecting';
 import { ThreadRow } from './ThreadRow';
 

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
+import { ROLE_LOOKS } from '../../components/roleLooks';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useConfirm } from '../../components/useConfirm';
@@ -15,7 +16,6 @@ import { useOpen } from '../../navigation/useOpen';
 import { useAnswerInvitation, useInvitation } from '../../services/clubs';
 import { useDependants } from '../../services/dependants';
 import { JoiningPage } from './JoiningPage';
-import { ROLE_LOOKS } from './roleLooks';
 
 function NoInvitation({ clubId }) {
   const { user } = useAccount();

@@ -15,7 +15,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useClubs } from '../../context/ClubContext';
 import { useOpen } from '../../navigation/useOpen';
 import { useAddDependant } from '../../services/dependants';
-import { ageOf } from '../family/ages';
+import { ageOf } from '../../utils/ages';
 import { DependantSheet } from '../family/DependantSheet';
 
 const choosing = (least) => z.object({ who: z.array(z.string()).min(least, 'Choose who is joining') });

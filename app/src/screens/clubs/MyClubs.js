@@ -4,13 +4,13 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { Initials } from '../../components/Initials';
 import { List } from '../../components/List';
 import { Pill } from '../../components/Pill';
+import { ROLE_LOOKS } from '../../components/roleLooks';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useClubs } from '../../context/ClubContext';
 import { useOpen } from '../../navigation/useOpen';
 import { WaysIn } from '../picker/WaysIn';
-import { ROLE_LOOKS } from './roleLooks';
 import { useAskToLeave } from './useAskToLeave';
 
 export function MyClubs() {

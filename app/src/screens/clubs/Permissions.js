@@ -6,6 +6,7 @@ import { Hero } from '../../components/Hero';
 import { Icon } from '../../components/Icon';
 import { Initials } from '../../components/Initials';
 import { Pill } from '../../components/Pill';
+import { ROLE_OPTIONS } from '../../components/roleLooks';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -14,7 +15,6 @@ import { Text } from '../../components/Text';
 import { useClub } from '../../context/ClubContext';
 import { space } from '../../theme';
 import { LeaveButton } from './LeaveButton';
-import { ROLE_OPTIONS } from './roleLooks';
 
 const ROLE_TABS = ROLE_OPTIONS.map(({ value, label }) => ({ value, label }));
 

@@ -10,7 +10,7 @@ import { Section } from '../../components/Section';
 import { useConfirm } from '../../components/useConfirm';
 import { useSnackbar } from '../../components/useSnackbar';
 import { useDependants, useEditDependant, useRemoveDependant } from '../../services/dependants';
-import { ageAndBirthday } from './ages';
+import { ageAndBirthday } from '../../utils/ages';
 import { DependantClubs } from './DependantClubs';
 import { DependantSheet } from './DependantSheet';
 

@@ -9,9 +9,9 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useClubs } from '../../context/ClubContext';
 import { useAddDependant, useDependants } from '../../services/dependants';
-import { ageAndBirthday } from './ages';
-import { DependantSheet } from './DependantSheet';
+import { ageAndBirthday } from '../../utils/ages';
 import { isInClub } from './DependantClubs';
+import { DependantSheet } from './DependantSheet';
 
 function DependantRow({ child, onPress }) {
   const clubs = useClubs().clubs.filter((club) => isInClub(child, club));

@@ -1,7 +1,7 @@
+import { DatedRow } from '../../components/DatedRow';
 import { EmptyState } from '../../components/EmptyState';
+import { SessionPills } from '../../components/SessionPills';
 import { useAccount } from '../../context/AccountContext';
-import { SessionPills } from '../sessions/pills';
-import { DatedRow } from './DatedRow';
 import { SessionsSection } from './SessionsSection';
 
 const SHOWN = 4;

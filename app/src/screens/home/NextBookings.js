@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pill } from '../../components/Pill';
+import { DatedRow } from '../../components/DatedRow';
+import { Pill, Pills } from '../../components/Pill';
 import { Row } from '../../components/Row';
+import { BookingPill, ChangedPill } from '../../components/SessionPills';
 import { useClub } from '../../context/ClubContext';
-import { BookingPill, ChangedPill, Pills } from '../sessions/pills';
-import { DatedRow } from './DatedRow';
 import { SessionsSection } from './SessionsSection';
 
 export function NextBookings({ bookings, now }) {

@@ -1,11 +1,11 @@
 import { localDay } from '#rules/dates.js';
+import { DatedRow } from '../../components/DatedRow';
 import { Loaded } from '../../components/Loaded';
-import { Pill } from '../../components/Pill';
+import { Pill, Pills } from '../../components/Pill';
+import { ChangedPill } from '../../components/SessionPills';
 import { useClub } from '../../context/ClubContext';
 import { useSessions } from '../../services/sessions';
-import { ChangedPill, Pills } from '../sessions/pills';
-import { takeUp } from '../sessions/words';
-import { DatedRow } from './DatedRow';
+import { takeUp } from '../../utils/words';
 import { SessionsSection } from './SessionsSection';
 
 function Duties({ duties, now }) {

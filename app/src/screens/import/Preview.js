@@ -13,7 +13,7 @@ import { useSnackbar } from '../../components/useSnackbar';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useImport } from '../../services/importing';
 import { useOnline } from '../../utils/online';
-import { counted } from '../sessions/words';
+import { counted } from '../../utils/words';
 import { DateQuestion } from './DateQuestion';
 import { ImportedRow, ProblemRow } from './PreviewRows';
 import { useAskToSend } from './useAskToSend';

@@ -2,9 +2,9 @@ import { formatDay } from '#rules/dates.js';
 import { ROLE_NAMES, ROLE_PHRASES } from '#rules/permissions.js';
 import { Initials } from '../../components/Initials';
 import { Pill } from '../../components/Pill';
+import { ROLE_LOOKS } from '../../components/roleLooks';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { ROLE_LOOKS } from '../clubs/roleLooks';
 
 function lineUnder({ name, email, child, dateOfBirth, guardianName }) {
   if (!child) return email === name ? null : email;

@@ -1,6 +1,6 @@
 import { LIMITS } from '#rules/limits.js';
 import { useConfirm } from '../../components/useConfirm';
-import { counted } from '../sessions/words';
+import { counted } from '../../utils/words';
 
 /** Mail cannot be called back, and in a long list it is easy to miss who is offered the committee. */
 export function useAskToSend() {

@@ -4,9 +4,9 @@ import { RadioField } from '../../components/form/ChoiceField';
 import { FormScreen, FormSection } from '../../components/form/FormScreen';
 import { EmailField, TextField } from '../../components/form/TextField';
 import { useForm } from '../../components/form/useForm';
+import { ROLE_OPTIONS } from '../../components/roleLooks';
 import { useSnackbar } from '../../components/useSnackbar';
 import { useInvite } from '../../services/members';
-import { ROLE_OPTIONS } from '../clubs/roleLooks';
 
 export function Invite({ navigation }) {
   const snackbar = useSnackbar();

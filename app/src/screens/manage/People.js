@@ -6,14 +6,14 @@ import { IconButton } from '../../components/IconButton';
 import { Initials } from '../../components/Initials';
 import { List } from '../../components/List';
 import { Pill } from '../../components/Pill';
+import { ROLE_LOOKS } from '../../components/roleLooks';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useMemberSearch } from '../../components/useMemberSearch';
 import { useClub } from '../../context/ClubContext';
 import { useMemberCounts } from '../../services/members';
-import { ROLE_LOOKS } from '../clubs/roleLooks';
-import { ageOf } from '../family/ages';
-import { useMemberSearch } from './useMemberSearch';
+import { ageOf } from '../../utils/ages';
 
 const FILTERS = {
   everyone: { label: 'Everyone', params: {} },

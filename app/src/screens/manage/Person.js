@@ -8,8 +8,8 @@ import { useConfirm } from '../../components/useConfirm';
 import { useSnackbar } from '../../components/useSnackbar';
 import { useAccount } from '../../context/AccountContext';
 import { useInvite, useMember, useTakeOffList } from '../../services/members';
+import { ageOf } from '../../utils/ages';
 import { LeaveButton } from '../clubs/LeaveButton';
-import { ageOf } from '../family/ages';
 import { PersonDetails, PersonFamily } from './PersonDetails';
 import { PersonRole } from './PersonRole';
 

@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useCopy } from '../../components/useCopy';
 import { useClub } from '../../context/ClubContext';
-import { ageAndBirthday } from '../family/ages';
+import { ageAndBirthday } from '../../utils/ages';
 
 export function PersonDetails({ member: { personRef, email, dateOfBirth, since, expiresAt } }) {
   const navigation = useNavigation();

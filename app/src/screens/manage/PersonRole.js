@@ -1,12 +1,12 @@
 import { ROLE_PHRASES } from '#rules/permissions.js';
 import { Card } from '../../components/Card';
+import { ROLE_OPTIONS } from '../../components/roleLooks';
 import { Section } from '../../components/Section';
 import { TickRow } from '../../components/Toggle';
 import { useConfirm } from '../../components/useConfirm';
 import { useSnackbar } from '../../components/useSnackbar';
 import { useOpen } from '../../navigation/useOpen';
 import { useChangeRole } from '../../services/members';
-import { ROLE_OPTIONS } from '../clubs/roleLooks';
 
 const CONSEQUENCES = {
   member: 'will only book, pay and chat, and will come off any future sessions as coach.',

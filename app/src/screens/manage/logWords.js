@@ -1,6 +1,6 @@
 import { formatMoney } from '#rules/money.js';
 import { ROLE_PHRASES } from '#rules/permissions.js';
-import { counted } from '../sessions/words';
+import { counted } from '../../utils/words';
 
 const SETTING_NAMES = {
   name: 'name',

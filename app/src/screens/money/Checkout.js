@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { useSnackbar } from '../../components/useSnackbar';
 import { useClubDetails } from '../../services/clubs';
 import { purchaseOf, useCheckout, usePayWithPass, useStartPayment } from '../../services/payments';
-import { counted, dotted } from '../sessions/words';
+import { counted, dotted } from '../../utils/words';
 import { closingOf } from './checkout/closings';
 import { HoldTimer } from './checkout/HoldTimer';
 import { WayChoice } from './checkout/WayChoice';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
+import { usePushOffer } from '../../components/usePushOffer';
 import { purchaseOf, useUnpaid } from '../../services/payments';
-import { usePushOffer } from '../notifications/usePushOffer';
 
 /** Leaves a finished purchase, by way of any other of the family whose place on the same session is held. */
 export function DoneButton({ item }) {

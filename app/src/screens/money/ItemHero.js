@@ -3,7 +3,7 @@ import { formatPrice } from '#rules/money.js';
 import { ITEM_NAMES } from '#rules/payments.js';
 import { Hero } from '../../components/Hero';
 import { useClub } from '../../context/ClubContext';
-import { dotted } from '../sessions/words';
+import { dotted } from '../../utils/words';
 
 /** What is being paid for, and its price. Other props go to Hero. */
 export function ItemHero({ item: { itemType, itemName, amount, startsAt }, subtitle, ...hero }) {

@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { useClub } from '../../context/ClubContext';
 import { useMemberships } from '../../services/memberships';
 import { useTotals } from '../../services/payments';
-import { counted } from '../sessions/words';
+import { counted } from '../../utils/words';
 import { heldBy, useFamily } from './membership/useFamily';
 
 function useEndingSoon(now) {

@@ -1,13 +1,12 @@
 import { formatInstant, formatTime } from '#rules/dates.js';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
-import { Pill } from '../../components/Pill';
+import { Pill, Pills } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useClub } from '../../context/ClubContext';
 import { purchaseOf, useUnpaid } from '../../services/payments';
-import { Pills } from '../sessions/pills';
-import { dotted } from '../sessions/words';
+import { dotted } from '../../utils/words';
 import { Amount } from './Amount';
 import { ITEM_ICONS } from './words';
 

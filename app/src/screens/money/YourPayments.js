@@ -3,7 +3,7 @@ import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { useClub } from '../../context/ClubContext';
 import { MY_PAYMENTS, usePayments } from '../../services/payments';
-import { dotted } from '../sessions/words';
+import { dotted } from '../../utils/words';
 import { PaymentRow } from './PaymentRow';
 import { ITEM_ICONS } from './words';
 

@@ -1,4 +1,4 @@
-import { counted, dotted } from '../sessions/words';
+import { counted, dotted } from '../../utils/words';
 
 export const ITEM_ICONS = {
   session: 'calendar-outline',

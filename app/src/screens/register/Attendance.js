@@ -1,5 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { Button } from '../../components/Button';
+import { DatedRow } from '../../components/DatedRow';
 import { DayRange, formatRange } from '../../components/DayRange';
 import { Initials } from '../../components/Initials';
 import { List } from '../../components/List';
@@ -12,7 +13,6 @@ import {
   useExportAttendance,
 } from '../../services/attendance';
 import { useNow } from '../../utils/useNow';
-import { DatedRow } from '../home/DatedRow';
 import { Tally } from './Tally';
 import { useReportDays } from './useReportDays';
 

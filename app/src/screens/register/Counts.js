@@ -1,8 +1,8 @@
 import { MARKS } from '#rules/schemas/register.js';
 import { StyleSheet, View } from 'react-native';
+import { MARK_LOOKS } from '../../components/markLooks';
 import { Text } from '../../components/Text';
 import { radius, space, tones } from '../../theme';
-import { MARK_LOOKS } from './words';
 
 const TO_MARK = { label: 'To mark', tone: 'info' };
 

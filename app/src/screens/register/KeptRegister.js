@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pill } from '../../components/Pill';
-import { DatedRow } from '../home/DatedRow';
-import { Pills } from '../sessions/pills';
-import { counted } from '../sessions/words';
+import { DatedRow } from '../../components/DatedRow';
+import { Pill, Pills } from '../../components/Pill';
+import { counted } from '../../utils/words';
 import { UnsentPills } from './unsent';
 
 function progressOf({ listed, marked }) {

@@ -1,10 +1,10 @@
 import { MARKS } from '#rules/schemas/register.js';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { MARK_LOOKS } from '../../components/markLooks';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { colours, radius, space, tones } from '../../theme';
-import { MARK_LOOKS } from './words';
 
 const THUMB = 56;
 

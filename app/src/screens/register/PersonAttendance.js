@@ -1,15 +1,14 @@
+import { DatedRow } from '../../components/DatedRow';
 import { DayRange, formatRange } from '../../components/DayRange';
 import { Hero } from '../../components/Hero';
 import { Initials } from '../../components/Initials';
 import { List } from '../../components/List';
-import { Pill } from '../../components/Pill';
+import { MARK_LOOKS } from '../../components/markLooks';
+import { Pill, Pills } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { useMarksOf } from '../../services/attendance';
 import { useNow } from '../../utils/useNow';
-import { DatedRow } from '../home/DatedRow';
-import { Pills } from '../sessions/pills';
 import { useReportDays } from './useReportDays';
-import { MARK_LOOKS } from './words';
 
 export function PersonAttendance({ navigation, route }) {
   const now = useNow();

@@ -7,7 +7,7 @@ import { useLocalMarks } from '../../services/marks';
 import { startSending } from '../../services/markSender';
 import { isDisputedBy, useKeptRegisters, useWalkInNames } from '../../services/registers';
 import { askBeforeClosing } from '../../utils/browserTabs';
-import { counted } from '../sessions/words';
+import { counted } from '../../utils/words';
 import { disputeWords, reasonWords, refusedWords } from './words';
 
 /** What the snackbar says of the server's answer, and in what tone. */

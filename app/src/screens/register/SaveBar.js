@@ -7,7 +7,7 @@ import { useSnackbar } from '../../components/useSnackbar';
 import { useMarkQueue } from '../../services/marks';
 import { space } from '../../theme';
 import { isOnline } from '../../utils/online';
-import { counted } from '../sessions/words';
+import { counted } from '../../utils/words';
 import { NOT_STORED, refusedWords, waitingWords } from './words';
 
 function progressOf({ rows, unsaved, local: { all, waiting, refused } }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colours, radius, space } from '../../theme';
-import { dotted } from '../sessions/words';
+import { dotted } from '../../utils/words';
 
 const BARS = { present: colours.good, late: colours.gold, absent: colours.bad };
 

@@ -7,7 +7,7 @@ import { useConnection } from '../../context/AccountContext';
 import { useClub } from '../../context/ClubContext';
 import { useKeptRegisters } from '../../services/registers';
 import { useOnline } from '../../utils/online';
-import { counted } from '../sessions/words';
+import { counted } from '../../utils/words';
 import { KeptRegister } from './KeptRegister';
 import { RegisterCard } from './TakeRegister';
 

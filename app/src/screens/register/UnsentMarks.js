@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Initials } from '../../components/Initials';
 import { layout } from '../../components/layout';
 import { List } from '../../components/List';
+import { MARK_LOOKS } from '../../components/markLooks';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -12,8 +13,8 @@ import { useConfirm } from '../../components/useConfirm';
 import { useOpen } from '../../navigation/useOpen';
 import { useLocalMarks, useMarkQueue } from '../../services/marks';
 import { groupsOf } from '../../utils/groupsOf';
-import { counted } from '../sessions/words';
-import { MARK_LOOKS, reasonWords, refusedWords, waitingWords } from './words';
+import { counted } from '../../utils/words';
+import { reasonWords, refusedWords, waitingWords } from './words';
 
 function Waiting({ marks }) {
   const [{ clubId, sessionId }] = marks;

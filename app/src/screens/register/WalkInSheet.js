@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
+import { PeopleSheet } from '../../components/MemberSearchSheet';
 import { matchesSearch } from '../../components/SearchField';
 import { useWalkInNames } from '../../services/registers';
-import { PeopleSheet } from '../sessions/MemberSearchSheet';
 
 /** Searches the names that the device keeps, so a weak signal never slows it. */
 export function WalkInSheet({ marking: { rows, mark }, onClose }) {

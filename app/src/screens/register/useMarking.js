@@ -4,7 +4,7 @@ import { useClub } from '../../context/ClubContext';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { recordOf, rowsOf, useLocalMarks, useMarkQueue } from '../../services/marks';
 import { onBackground } from '../../utils/foreground';
-import { counted } from '../sessions/words';
+import { counted } from '../../utils/words';
 import { NOT_STORED } from './words';
 
 const SAVE_WHEN_IDLE_MS = 120_000;

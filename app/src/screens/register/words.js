@@ -1,12 +1,4 @@
-import { MARK_NAMES } from '#rules/schemas/register.js';
-import { counted } from '../sessions/words';
-
-/** Each mark as a Pill's props. */
-export const MARK_LOOKS = {
-  present: { label: MARK_NAMES.present, tone: 'good', icon: 'check-bold' },
-  absent: { label: MARK_NAMES.absent, tone: 'bad', icon: 'close-thick' },
-  late: { label: MARK_NAMES.late, tone: 'waiting', icon: 'clock-outline' },
-};
+import { counted } from '../../utils/words';
 
 export const NOT_STORED = {
   title: "This device can't store your marks",

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
+import { MemberSearchSheet } from '../../components/MemberSearchSheet';
 import { Screen } from '../../components/Screen';
 import { useSnackbar } from '../../components/useSnackbar';
 import { useClub } from '../../context/ClubContext';
@@ -14,11 +15,10 @@ import { useAttendees, useBook } from '../../services/bookings';
 import { purchaseFor } from '../../services/payments';
 import { useSession } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
+import { takeUp } from '../../utils/words';
 import { useAskToRecord } from '../money/useAskToRecord';
 import { BookingRow } from './BookingRow';
-import { MemberSearchSheet } from './MemberSearchSheet';
 import { useAskToCancel } from './useAskToCancel';
-import { takeUp } from './words';
 
 const OUTCOMES = {
   confirmed: 'is booked',

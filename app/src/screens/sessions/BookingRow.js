@@ -1,10 +1,10 @@
 import { formatTime } from '#rules/dates.js';
 import { Initials } from '../../components/Initials';
-import { Pill } from '../../components/Pill';
+import { MARK_LOOKS } from '../../components/markLooks';
+import { Pill, Pills } from '../../components/Pill';
 import { Row } from '../../components/Row';
+import { BookingPill } from '../../components/SessionPills';
 import { useClub } from '../../context/ClubContext';
-import { MARK_LOOKS } from '../register/words';
-import { BookingPill, Pills } from './pills';
 
 /** A person, and how their booking stands. Other props go to Row. */
 export function BookingRow({ booking, ...row }) {

@@ -5,11 +5,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
+import { SessionPills } from '../../components/SessionPills';
 import { Text } from '../../components/Text';
 import { useClub } from '../../context/ClubContext';
 import { colours, space } from '../../theme';
-import { SessionPills } from './pills';
-import { dotted } from './words';
+import { dotted } from '../../utils/words';
 
 export const SessionCard = memo(function SessionCard({ session, now }) {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import { formatMoney } from '#rules/money.js';
-import { counted, dotted } from '../../sessions/words';
+import { counted, dotted } from '../../../utils/words';
 import { ITEM_ICONS, METHOD_ICONS } from '../words';
 
 /** The ways to pay for an item, best first. Each has a `method` or a `passId`, and the words for its `button`. */

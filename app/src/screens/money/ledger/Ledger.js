@@ -9,7 +9,7 @@ import { useClub } from '../../../context/ClubContext';
 import { usePayments } from '../../../services/payments';
 import { space } from '../../../theme';
 import { useNow } from '../../../utils/useNow';
-import { dotted } from '../../sessions/words';
+import { dotted } from '../../../utils/words';
 import { useTreasurerTools } from '../payment/useTreasurerTools';
 import { PaymentRow } from '../PaymentRow';
 

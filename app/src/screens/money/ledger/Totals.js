@@ -4,7 +4,7 @@ import { Hero } from '../../../components/Hero';
 import { Text } from '../../../components/Text';
 import { useClub } from '../../../context/ClubContext';
 import { space } from '../../../theme';
-import { dotted } from '../../sessions/words';
+import { dotted } from '../../../utils/words';
 
 export function Totals({ totals: { net, taken, fees, refunds, unpaid, toRefund } }) {
   const { currency } = useClub();

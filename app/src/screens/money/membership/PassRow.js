@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { colours, radius, space } from '../../../theme';
-import { counted } from '../../sessions/words';
+import { counted } from '../../../utils/words';
 import { ITEM_ICONS } from '../words';
 
 const MOST_NOTCHES = 20;

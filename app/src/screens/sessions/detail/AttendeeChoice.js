@@ -4,7 +4,7 @@ import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { SwitchRow, TickRow } from '../../../components/Toggle';
 import { useAccount } from '../../../context/AccountContext';
-import { counted } from '../words';
+import { counted } from '../../../utils/words';
 
 function Candidate({ person, draft, alone }) {
   const { user } = useAccount();

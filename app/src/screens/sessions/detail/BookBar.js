@@ -1,7 +1,7 @@
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { useOnline } from '../../../utils/online';
-import { counted, namesOf } from '../words';
+import { counted, namesOf } from '../../../utils/words';
 
 function noteOn({ placesLeft }, chosen, online) {
   if (!online) return "You can book when you're back online.";

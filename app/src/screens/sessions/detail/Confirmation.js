@@ -4,11 +4,11 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
+import { usePushOffer } from '../../../components/usePushOffer';
 import { useClub } from '../../../context/ClubContext';
 import { purchaseFor } from '../../../services/payments';
-import { usePushOffer } from '../../notifications/usePushOffer';
+import { counted, dotted, timesOf } from '../../../utils/words';
 import { BookingRow } from '../BookingRow';
-import { counted, dotted, timesOf } from '../words';
 
 // The first that fits any of the bookings speaks for them all.
 const OUTCOMES = [

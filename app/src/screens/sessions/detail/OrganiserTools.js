@@ -7,7 +7,7 @@ import { useConfirm } from '../../../components/useConfirm';
 import { useSnackbar } from '../../../components/useSnackbar';
 import { useClub } from '../../../context/ClubContext';
 import { useCancelRest, useEditSession } from '../../../services/sessions';
-import { counted, takeUp } from '../words';
+import { counted, takeUp } from '../../../utils/words';
 
 const FINAL = { tone: 'bad', chevron: false, needsNetwork: true };
 

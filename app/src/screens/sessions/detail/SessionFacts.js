@@ -5,7 +5,7 @@ import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme';
-import { counted, dotted } from '../words';
+import { counted, dotted } from '../../../utils/words';
 
 export function SessionFacts({ session, now }) {
   const { description, coachName, capacity, waiting } = session;

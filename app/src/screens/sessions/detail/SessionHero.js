@@ -8,7 +8,7 @@ import { layout } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { useClub } from '../../../context/ClubContext';
 import { space } from '../../../theme';
-import { counted, dotted, timesOf } from '../words';
+import { counted, dotted, timesOf } from '../../../utils/words';
 
 function Line({ icon, words }) {
   return (

@@ -12,8 +12,8 @@ import { Loaded } from '../../../components/Loaded';
 import { useClub } from '../../../context/ClubContext';
 import { useMembers } from '../../../services/members';
 import { useCategories } from '../../../services/sessions';
+import { counted } from '../../../utils/words';
 import { PriceWarning } from '../../money/NoWayToPay';
-import { counted } from '../words';
 import { useEndFollowsStart } from './useEndFollowsStart';
 import { LABELS } from './values';
 

@@ -6,7 +6,7 @@ import { useSnackbar } from '../../../components/useSnackbar';
 import { useClub } from '../../../context/ClubContext';
 import { useAddSession, useSession } from '../../../services/sessions';
 import { useNow } from '../../../utils/useNow';
-import { counted } from '../words';
+import { counted } from '../../../utils/words';
 import { SessionForm } from './SessionForm';
 import { useSessionEdit } from './useSessionEdit';
 import { BLANK, copyOf } from './values';

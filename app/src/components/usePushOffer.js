@@ -1,8 +1,8 @@
-import { useConfirm } from '../../components/useConfirm';
-import { useConnection } from '../../context/AccountContext';
-import { allowPushes, readDevice } from '../../services/devices';
-import { pushService } from '../../services/pushService';
-import { readStored, storageKey, writeStored } from '../../utils/storage';
+import { useConnection } from '../context/AccountContext';
+import { allowPushes, readDevice } from '../services/devices';
+import { pushService } from '../services/pushService';
+import { readStored, storageKey, writeStored } from '../utils/storage';
+import { useConfirm } from './useConfirm';
 
 // iOS lets an app show the system's prompt only once, so "Not now" to ours keeps that for later.
 const OFFER = {

@@ -1,9 +1,9 @@
 import { localDay } from '#rules/dates.js';
 import { useNavigation } from '@react-navigation/native';
-import { DateTile } from '../../components/DateTile';
-import { Row } from '../../components/Row';
-import { useClub } from '../../context/ClubContext';
-import { dotted, timesOf } from '../sessions/words';
+import { useClub } from '../context/ClubContext';
+import { dotted, timesOf } from '../utils/words';
+import { DateTile } from './DateTile';
+import { Row } from './Row';
 
 /** A row that opens a session: its `id`, `title`, times and `venue`. Other props go to Row. */
 export function DatedRow({ session, now, ...row }) {

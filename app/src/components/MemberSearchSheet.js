@@ -1,13 +1,13 @@
 import { LIMITS } from '#rules/limits.js';
 import { useState } from 'react';
-import { Icon } from '../../components/Icon';
-import { Initials } from '../../components/Initials';
-import { List } from '../../components/List';
-import { Pill } from '../../components/Pill';
-import { Row } from '../../components/Row';
-import { SearchField } from '../../components/SearchField';
-import { Sheet } from '../../components/Sheet';
-import { useMemberSearch } from '../manage/useMemberSearch';
+import { Icon } from './Icon';
+import { Initials } from './Initials';
+import { List } from './List';
+import { Pill } from './Pill';
+import { Row } from './Row';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+import { useMemberSearch } from './useMemberSearch';
 
 const NO_MATCH = {
   icon: 'magnify',

@@ -1,9 +1,7 @@
 import { hasEnded, hasStarted } from '#rules/places.js';
-import { StyleSheet, View } from 'react-native';
-import { Pill } from '../../components/Pill';
-import { space } from '../../theme';
-import { MARK_LOOKS } from '../register/words';
-import { counted } from './words';
+import { counted } from '../utils/words';
+import { MARK_LOOKS } from './markLooks';
+import { Pill, Pills } from './Pill';
 
 const FEW_PLACES = 3;
 
@@ -12,10 +10,6 @@ const BOOKING_LOOKS = {
   pending_payment: { label: 'Awaiting payment', tone: 'waiting', icon: 'clock-outline' },
   waitlisted: { label: 'On the waitlist', tone: 'waiting', icon: 'timer-sand' },
 };
-
-export function Pills({ children }) {
-  return <View style={styles.pills}>{children}</View>;
-}
 
 export function BookingPill({ booking: { status, position } }) {
   const look = BOOKING_LOOKS[status];
@@ -50,7 +44,3 @@ export function SessionPills({ session, now }) {
     </Pills>
   );
 }
-
-const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.xs },
-});

@@ -1,8 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
-import { matchesSearch } from '../../components/SearchField';
-import { useMembers } from '../../services/members';
-import { useOnline } from '../../utils/online';
+import { useMembers } from '../services/members';
+import { useOnline } from '../utils/online';
+import { matchesSearch } from './SearchField';
 
 const TYPING_PAUSE_MS = 250;
 
