@@ -14,3 +14,7 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 /** 18:00–19:30, followed by the club's zone if the device is in another. */
 export const timesOf = ({ startsAt, endsAt }, timeZone) =>
   [formatTimeRange(startsAt, endsAt, timeZone), zoneNote(startsAt, timeZone)].filter(Boolean).join(' ');
+
+/** 4 of 4 booked · 2 waiting */
+export const takeUp = ({ capacity, placesLeft, waiting }) =>
+  dotted(`${capacity - placesLeft} of ${capacity} booked`, waiting > 0 && `${waiting} waiting`);
