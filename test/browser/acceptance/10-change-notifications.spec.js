@@ -3,7 +3,7 @@ import { bookedMember } from '../../support/notifications.js';
 import { signUp, startClub } from '../../support/people.js';
 import { expect, test } from '../fixtures.js';
 
-test('10. Change notifications', async ({ server, openAs }) => {
+test('Change notifications', async ({ server, openAs }) => {
   const club = await startClub(await signUp(server));
   const day = server.clock.after({ days: 5 }).slice(0, 10);
   const { member, session } = await bookedMember(club, { startsAt: toInstant(day, '18:00', club.timeZone) });
