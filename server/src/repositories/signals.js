@@ -3,9 +3,12 @@ import { prepared } from '../db/prepared.js';
 
 export const SIGNAL_CHANNEL = 'hatstand';
 
-const send = prepared('signal', sql`select pg_notify(${SIGNAL_CHANNEL}, ${sql.placeholder('payload')})`);
+const send = prepared(
+  'signal',
+  sql`select pg_notify(${SIGNAL_CHANNEL}, unnest(${sql.placeholder('payloads')}::text[]))`,
+);
 
-/** Has every server process run a relay once this transaction commits. `data` is ids, under 8,000 bytes. */
-export async function signal({ db }, relay, data) {
-  await send(db, { payload: JSON.stringify([relay, data]) });
+/** Has every server process run a relay on each `data` (ids, under 8,000 bytes) once this transaction commits. */
+export async function signal({ db }, relay, ...data) {
+  await send(db, { payloads: data.map((each) => JSON.stringify([relay, each])) });
 }

@@ -4,9 +4,11 @@ import { signal } from '../repositories/signals.js';
 const IDS_IN_A_SIGNAL = 150;
 
 async function signalAbout(call, relay, ids, data) {
+  const parts = [];
   for (let from = 0; from < ids.length; from += IDS_IN_A_SIGNAL) {
-    await signal(call, relay, { ...data, ids: ids.slice(from, from + IDS_IN_A_SIGNAL) });
+    parts.push({ ...data, ids: ids.slice(from, from + IDS_IN_A_SIGNAL) });
   }
+  if (parts.length > 0) await signal(call, relay, ...parts);
 }
 
 /** Sends a frame to every socket of these users. */
