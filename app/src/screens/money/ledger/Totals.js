@@ -13,8 +13,10 @@ export function Totals({ totals: { net, taken, fees, refunds, unpaid, toRefund }
     unpaid > 0 && `${money(unpaid)} unpaid`,
     toRefund > 0 && `${money(toRefund)} to refund`,
   );
+  // A long figure breaks after its currency, and not among its digits.
+  const figure = money(net).replace('\u00a0', ' ');
   return (
-    <Hero card eyebrow="Net" figure={money(net)} subtitle={outstanding || 'Nothing outstanding'}>
+    <Hero card eyebrow="Net" figure={figure} subtitle={outstanding || 'Nothing outstanding'}>
       <View style={styles.sum}>
         {Object.entries({ Taken: taken, Fees: -fees, Refunds: -refunds }).map(([label, amount]) => (
           <View accessible key={label} style={styles.term}>
