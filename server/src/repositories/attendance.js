@@ -2,7 +2,7 @@
 import { sql } from 'drizzle-orm';
 import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
-import { linesOf, standingMark } from './marks.js';
+import { linesOfSession, standingMark } from './marks.js';
 import { pagedBy } from './paging.js';
 
 const KEYS = { startsAt: sessions.startsAt, id: sessions.id };
@@ -24,7 +24,7 @@ const isReported = ({ clubId, now }, { since, until }) => sql`
 export function tallyBySession(call, range) {
   const query = sql`
     select ${SESSION}, tally.* from sessions, lateral (
-      select ${TALLY}, count(*) filter (where mark is null) as unmarked from (${linesOf(sessions.id, call.now)}) line
+      select ${TALLY}, count(*) filter (where mark is null) as unmarked from (${linesOfSession(call.now)}) line
     ) tally
     where ${isReported(call, range)}`;
   return latestFirst.fetch(call.db, query, range);
@@ -34,7 +34,7 @@ export function tallyByPerson(call, range) {
   const query = sql`
     select people.id as "personRef", name, sort_name as "sortName", present, absent, late
     from people, (
-      select person_ref, ${TALLY} from sessions, lateral (${linesOf(sessions.id, call.now)}) line
+      select person_ref, ${TALLY} from sessions, lateral (${linesOfSession(call.now)}) line
       where ${isReported(call, range)} and mark is not null group by person_ref
     ) tally
     where people.id = person_ref`;

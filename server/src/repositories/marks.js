@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
 import { inFamily } from './family.js';
-import { isLive } from './places.js';
+import { isLive, isOnSession } from './places.js';
 
 // At the very same time, present beats late and late beats absent, which is the alphabet backwards.
 const WINNER_FIRST = sql`taken_at desc nulls last, claimed_at desc, mark desc, taken_by`;
@@ -21,16 +21,16 @@ export const familyMarks = (sessionId, userId) => sql`(
     from people relative where ${inFamily(sql`relative.id`, userId)}
   ) own)`;
 
-/** A query with a line for everyone who has a place on the session or a mark at it. */
-export const linesOf = (sessionId, now) => sql`
+/** A query with a line for everyone who has a place on the outer query's session, or a mark at it. */
+export const linesOfSession = (now) => sql`
   select distinct on (person_ref) person_ref, mark, taken_at, taken_by,
     bool_and(mark is not null) over person as walk_in,
     bool_or(mark = 'absent') over person as ever_absent
   from (
-    select person_ref, mark, taken_at, claimed_at, taken_by from attendance_records where session_id = ${sessionId}
+    select person_ref, mark, taken_at, claimed_at, taken_by from attendance_records where session_id = sessions.id
     union all
     select person_ref, null, null, null, null from ${bookings}
-    where session_id = ${sessionId} and ${bookings.status} <> 'waitlisted' and ${isLive(now)}
+    where ${isOnSession} and ${bookings.status} <> 'waitlisted' and ${isLive(now)}
   ) known
   window person as (partition by person_ref)
   order by person_ref, ${WINNER_FIRST}`;

@@ -73,7 +73,8 @@ export async function pageOfPayments(call, { after, limit, ...filters }) {
 const latestFirst = pagedBy({ startsAt: sessions.startsAt, id: sessions.id }, { descending: true });
 
 export async function pageOfPaidSessions({ db, clubId }, { after, limit }) {
-  const hasPayments = sql`exists (select from ${payments} where ${payments.itemId} = ${sessions.id})`;
+  // Given `exists`, the planner may read all the club's payments first.
+  const hasPayments = sql`(select true from ${payments} where ${payments.itemId} = ${sessions.id} limit 1)`;
   const rows = await db
     .select({ id: sessions.id, title: sessions.title, startsAt: sessions.startsAt })
     .from(sessions)

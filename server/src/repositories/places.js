@@ -9,6 +9,9 @@ import { inFamily } from './family.js';
 export const isLive = (now) =>
   sql`(${bookings.status} <> 'cancelled' and (${bookings.heldUntil} is null or ${bookings.heldUntil} > ${now}))`;
 
+/** A condition: the booking is on the session. With its start named too, `bookings_places` has all the answers. */
+export const isOnSession = sql`${bookings.startsAt} = ${sessions.startsAt} and ${bookings.sessionId} = ${sessions.id}`;
+
 /** What a column of a booking will say once its lapsed hold, if it has one, has been swept. */
 export const onceLapsed = (column, value, now) =>
   sql`case when ${bookings.heldUntil} <= ${now} then ${value} else ${column} end`;

@@ -1,7 +1,7 @@
 import { and, eq, gt, gte, lt, ne, sql } from 'drizzle-orm';
 import { prepared } from '../db/prepared.js';
 import { sessions } from '../db/schema/sessions.js';
-import { linesOf, OVERTURNED_TAKER } from './marks.js';
+import { linesOfSession, OVERTURNED_TAKER } from './marks.js';
 import { pagedBy } from './paging.js';
 import { earliestStart } from './places.js';
 
@@ -15,7 +15,7 @@ const selectLines = (now) => sql`
     (select name from people where id = taken_by) as "takenByName",
     (select json_build_object('takenBy', id, 'takenByName', name) from people where id = other.taker) as overturned
   from sessions,
-    lateral (${linesOf(sessions.id, now)}) line,
+    lateral (${linesOfSession(now)}) line,
     lateral (select name, sort_name from people where id = person_ref limit 1) person,
     lateral (select ${OVERTURNED_TAKER} as taker limit 1) other`;
 

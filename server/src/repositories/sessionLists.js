@@ -6,7 +6,7 @@ import { sessions } from '../db/schema/sessions.js';
 import { inFamily } from './family.js';
 import { familyMarks } from './marks.js';
 import { ANY_PAGE_ROWS, PAGE_ROWS, pagedBy } from './paging.js';
-import { earliestStart, firstOfFamily, isLive, placesLeft } from './places.js';
+import { earliestStart, firstOfFamily, isLive, isOnSession, placesLeft } from './places.js';
 
 const CLUB = sql.placeholder('clubId');
 const USER = sql.placeholder('userId');
@@ -35,7 +35,7 @@ const placesOf = (db) =>
       ),
     })
     .from(bookings)
-    .where(and(eq(bookings.startsAt, sessions.startsAt), eq(bookings.sessionId, sessions.id), isLive(NOW)))
+    .where(and(isOnSession, isLive(NOW)))
     .as('places');
 
 /** The filters as a condition. `keys` are the columns, of sessions or of bookings, whose index is to be walked. */

@@ -1,10 +1,10 @@
 import { and, desc, eq, isNotNull, ne, sql } from 'drizzle-orm';
-import { prepared } from '../db/prepared.js';
+import { prepared, preparedByFilters } from '../db/prepared.js';
 import { messages, readers, threads } from '../db/schema/chat.js';
 import { sessions } from '../db/schema/sessions.js';
 import { isBehind, isFollowedBy, isShownTo, unreadBy } from './following.js';
 import { authorName } from './messages.js';
-import { pagedBy } from './paging.js';
+import { ANY_PAGE_ROWS, pagedBy } from './paging.js';
 
 const PREVIEW_CHARACTERS = 140;
 
@@ -107,21 +107,25 @@ export const findThreadInFull = async ({ db, clubId, user }, id) =>
 
 const byLatest = pagedBy({ lastMessageAt: threads.lastMessageAt, id: threads.id }, { descending: true });
 
-function listConversations({ db, clubId, user }, { unread, after, limit }) {
-  const hasUnread = and(isBehind, sql`exists (${unreadBy(user.id)})`);
-  return threadsSeenBy(db, user.id)
+const conversations = preparedByFilters('conversations', (db, { unread, after }) => {
+  const [clubId, userId] = [sql.placeholder('clubId'), sql.placeholder('userId')];
+  const hasUnread = and(isBehind, sql`exists (${unreadBy(userId)})`);
+  return threadsSeenBy(db, userId)
     .where(
       and(
         eq(threads.clubId, clubId),
         ne(threads.id, clubId),
         isNotNull(threads.lastMessageAt),
         unread ? hasUnread : undefined,
-        byLatest.after(after),
+        byLatest.afterKeys(after),
       ),
     )
     .orderBy(...byLatest.order)
-    .limit(limit + 1);
-}
+    .limit(ANY_PAGE_ROWS);
+});
+
+const listConversations = ({ db, clubId, user }, { unread, after, limit }) =>
+  conversations({ unread, after })(db, { clubId, userId: user.id, limit, ...byLatest.keysIn(after) });
 
 // As its sort key, this keeps the announcements ahead of every other thread, even on a page of one.
 const PINNED = '2199-12-31T00:00:00.000Z';

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { LIMITS } from '#rules/limits.js';
+import { prepared } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
 import { payments } from '../db/schema/money.js';
 import { inFamily } from './family.js';
@@ -21,16 +22,20 @@ const unpaidItems = (userId, clubId, now) => sql`(
 export const unpaidTotal = (userId, clubId, now) =>
   sql`(select coalesce(sum(amount), 0) from ${unpaidItems(userId, clubId, now)})`;
 
-/** The caller's family's unpaid items: held places first, then the oldest. */
-export async function listUnpaid({ db, user, clubId, now }) {
-  const { rows } = await db.execute(sql`
+const unpaidList = prepared(
+  'unpaid',
+  sql`
     select item_type as "itemType", item_id as "itemId", coalesce(title, item_name) as "itemName",
       starts_at as "startsAt", person_ref as "personRef", people.name as "personName", amount, method,
       held_until as "heldUntil", payment_id as "paymentId"
-    from ${unpaidItems(user.id, clubId, now)}
+    from ${unpaidItems(...['userId', 'clubId', 'now'].map(sql.placeholder))}
     left join people on people.id = person_ref
     left join sessions on sessions.id = item_id
     order by held_until, created_at, people.name
-    limit ${LIMITS.page}`);
-  return { items: rows, next: null };
+    limit ${LIMITS.page}`,
+);
+
+/** The caller's family's unpaid items: held places first, then the oldest. */
+export async function listUnpaid({ db, user, clubId, now }) {
+  return { items: await unpaidList(db, { userId: user.id, clubId, now }), next: null };
 }

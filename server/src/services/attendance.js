@@ -18,9 +18,9 @@ export async function inClubTime(call, { from, to, ...page }) {
   };
 }
 
-const columnsFor = ({ timeZone }) => ({
-  Date: ({ startsAt }) => localDay(startsAt, timeZone),
-  Start: ({ startsAt }) => formatTime(startsAt, timeZone),
+const COLUMNS = {
+  Date: ({ date }) => date,
+  Start: ({ start }) => start,
   Session: ({ title }) => title,
   Category: ({ category }) => category,
   Venue: ({ venue }) => venue,
@@ -28,7 +28,12 @@ const columnsFor = ({ timeZone }) => ({
   Mark: ({ mark }) => MARK_NAMES[mark] ?? 'Not marked',
   'Walk-in': ({ walkIn }) => (walkIn ? 'Yes' : 'No'),
   'Marked by': ({ takenByName }) => takenByName,
-});
+};
+
+function rowsOf({ people, startsAt, title, category, venue }, { timeZone }) {
+  const [date, start] = [localDay(startsAt, timeZone), formatTime(startsAt, timeZone)];
+  return people.map((line) => ({ date, start, title, category, venue, ...line }));
+}
 
 export async function exportAttendance(steps, days) {
   const read = (work) => steps.transaction(work, { readOnly: true });
@@ -37,12 +42,11 @@ export async function exportAttendance(steps, days) {
   const pageAfter = (after) =>
     read(async (call) => {
       const { items, next } = await listReportedSessions(call, { ...range, after, limit: SESSIONS_AT_ONCE });
-      const rowsOf = ({ people, ...session }) => people.map((line) => ({ ...session, ...line }));
-      return { items: (await withPeople(call, items)).flatMap(rowsOf), next };
+      return { items: (await withPeople(call, items)).flatMap((session) => rowsOf(session, range)), next };
     });
 
   return {
     filename: `attendance-${days.from}-to-${days.to}.csv`,
-    content: csvOfPages(columnsFor(range), pageAfter),
+    content: csvOfPages(COLUMNS, pageAfter),
   };
 }
