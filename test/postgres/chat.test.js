@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { conversation, listenTo, messagesIn, numbered, say, unreadOf } from '../support/chat.js';
 import { enrol } from '../support/people.js';
 import { startServer } from '../support/server.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { removeFrom } from '../support/twoClubs.js';
+import { startSecondProcess } from './secondProcess.js';
 
 const server = await startServer();
-const second = await startServerProcess(server.env);
-after(() => second.stop().then(server.stop));
+const second = await startSecondProcess(server);
 
 const storedIn = async (person, thread) =>
   (await messagesIn(person, thread)).map(({ body }) => body).reverse();

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import {
   addDependant,
   addSession,
@@ -10,16 +10,12 @@ import {
   startClub,
 } from '../support/people.js';
 import { startServer } from '../support/server.js';
-import { startServerProcess } from '../support/serverProcess.js';
+import { startSecondProcess } from './secondProcess.js';
 
 const ROUNDS = 15;
 
 const server = await startServer();
-const second = await startServerProcess(server.env);
-after(async () => {
-  await second.stop();
-  await server.stop();
-});
+const second = await startSecondProcess(server);
 const [founder, person] = [await signUp(server), await signUp(server)];
 
 /** Runs `race` in one new club after another. Its two committee members call different server processes. */

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import fc from 'fast-check';
 import { assertBooksBalance, makeMove, movesOf, openBooks } from '../server/money/randomBooks.js';
 import { scene } from '../server/money/steps.js';
@@ -7,15 +7,11 @@ import { book, cancelBooking } from '../support/bookings.js';
 import { addPlan, bookAndPay, pay, readPayment } from '../support/money.js';
 import { assertLastUseBuysOne, assertRefundsMakeOne } from '../support/moneyRaces.js';
 import { signUp } from '../support/people.js';
-import { startServerProcess } from '../support/serverProcess.js';
 import { startServerWithStandIns } from '../support/standIns.js';
+import { startSecondProcess } from './secondProcess.js';
 
 const server = await startServerWithStandIns({ env: { PLATFORM_FEE_FLAT: '35' } });
-const second = await startServerProcess(server.env);
-after(async () => {
-  await second.stop();
-  await server.stop();
-});
+const second = await startSecondProcess(server);
 
 const onBoth = (person) => Array.from({ length: 8 }, (_, index) => (index % 2 ? person.via(second) : person));
 

@@ -1,17 +1,13 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { book, cancelBooking, editSession } from '../support/bookings.js';
 import { assertPlacesGoInOrder, assertTapsMakeOneBooking } from '../support/bookingRaces.js';
 import { addSession, enrol, signUp, startClub } from '../support/people.js';
 import { startServer } from '../support/server.js';
-import { startServerProcess } from '../support/serverProcess.js';
+import { startSecondProcess } from './secondProcess.js';
 
 const server = await startServer();
-const second = await startServerProcess(server.env);
-after(async () => {
-  await second.stop();
-  await server.stop();
-});
+const second = await startSecondProcess(server);
 
 const club = await startClub(await signUp(server));
 const joined = await Promise.all(Array.from({ length: 50 }, () => enrol(club)));

@@ -43,5 +43,5 @@ export default [
     shows: 'Joining by code is off',
   },
   atFootball('settings', 'ClubSettings', 'settings', 'Refund policy'),
-  atFootball('log', 'ClubLog', 'log', 'Today'),
+  atFootball('log', 'ClubLog', 'log', /Today|Yesterday/),
 ];

@@ -8,7 +8,11 @@ import values from './import/values.js';
 
 const server = await startServer();
 after(server.stop);
-afterEach(() => server.clock.reset());
+
+// The files hold dates of birth, and on the real calendar their children would grow up.
+const setCalendar = () => server.clock.set('2027-01-07T12:00Z');
+setCalendar();
+afterEach(setCalendar);
 
 // Previews change nothing, so they share a club.
 const { founder } = await startClub(await signUp(server));

@@ -74,7 +74,7 @@ export default function columns(read) {
   });
 
   test("a young child's address is a parent's, and so is one that someone under 18 shares", async () => {
-    const born = `${new Date().getFullYear() - 17}-01-01`;
+    const born = '2010-01-01';
     const file = `Name,Email,DOB\nTom Nair,priya@example.org,2015-04-23\nJo,priya@example.org,${born}\nBo,bo@example.org,${born}`;
     assertRead(await read(file), [
       TOM,
