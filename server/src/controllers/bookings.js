@@ -1,34 +1,11 @@
 import { z } from 'zod';
 import { LIMITS } from '#rules/limits.js';
-import { id, out, pageOf, pageQuery } from '#rules/schemas/common.js';
+import { id, pageOf, pageQuery } from '#rules/schemas/common.js';
 import { findBooking, listAttendees, listFamilyBookings } from '../repositories/bookingLists.js';
 import { findSession } from '../repositories/sessions.js';
 import { bookPlaces, cancelBooking, demandOwnFamily } from '../services/bookings.js';
 import { bookWithPass } from '../services/money/passBookings.js';
-
-const attendee = z.object({
-  id: out.id,
-  personRef: out.id,
-  name: out.text,
-  status: out.text,
-  price: out.count,
-  heldUntil: out.instant.nullable(),
-  position: out.count.nullable(),
-});
-
-export const booking = attendee.extend({
-  sessionId: out.id,
-  bookedBy: out.id.nullable(),
-  paidWith: out.text,
-  createdAt: out.instant,
-  cancelReason: out.text.nullable(),
-  title: out.text,
-  startsAt: out.instant,
-  endsAt: out.instant,
-  venue: out.text,
-  sessionStatus: out.text,
-  mark: out.text.nullable(),
-});
+import { attendee, booking } from './replies/bookings.js';
 
 const whoMessage = `Choose 1 to ${LIMITS.peopleInOneBooking} people`;
 

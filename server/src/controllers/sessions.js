@@ -6,7 +6,7 @@ import { listCategories } from '../repositories/sessionLists.js';
 import { findSession, lockSession } from '../repositories/sessions.js';
 import { cancelRestOfRepeat, editSession } from '../services/sessionEdits.js';
 import { browseSessions, createSession, describeSession } from '../services/sessions.js';
-import { booking } from './bookings.js';
+import { booking } from './replies/bookings.js';
 
 const listedSession = z.object({
   id: out.id,

@@ -2,17 +2,11 @@
 import { LIMITS } from '#rules/limits.js';
 import { ROLE_PHRASES } from '#rules/permissions.js';
 import { isSameChild, isSameName } from '#rules/sameChild.js';
+import { groupedBy } from '../rows.js';
 import { keepReadable, LineProblem, quoted } from './problems.js';
 import { rankOf } from './roles.js';
 
-export function byAddress(people) {
-  const groups = new Map();
-  for (const person of people) {
-    if (!groups.has(person.email)) groups.set(person.email, []);
-    groups.get(person.email).push(person);
-  }
-  return groups;
-}
+export const byAddress = (people) => groupedBy(people, ({ email }) => email);
 
 export const tooManyChildren = () =>
   new LineProblem(`One e-mail address can have up to ${LIMITS.dependants} children`);

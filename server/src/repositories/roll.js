@@ -4,6 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { invitations } from '../db/schema/invitations.js';
 import { clubMembers } from '../db/schema/members.js';
 import { people, users } from '../db/schema/people.js';
+import { headOfFamily } from './family.js';
 import { isOpenAt } from './invitations.js';
 
 const guardians = alias(people, 'guardians');
@@ -23,7 +24,7 @@ export function listRoll({ db, clubId }) {
     })
     .from(clubMembers)
     .innerJoin(people, eq(people.id, clubMembers.personRef))
-    .innerJoin(users, eq(users.id, sql`coalesce(${people.guardianId}, ${people.id})`))
+    .innerJoin(users, eq(users.id, headOfFamily))
     .leftJoin(guardians, eq(guardians.id, people.guardianId))
     .where(eq(clubMembers.clubId, clubId))
     .orderBy(clubMembers.sortName, clubMembers.id);

@@ -3,7 +3,7 @@
 import { HOLD_MINUTES, isOpen } from '#rules/places.js';
 import { later } from '../moments.js';
 import { dueAPlace, lapsedHolds, setBookingState } from '../repositories/bookings.js';
-import { idsOf } from '../rows.js';
+import { groupedBy, idsOf } from '../rows.js';
 import { tellClub } from './live.js';
 import { applyChosenPayment, releaseMoney } from './money/bookingMoney.js';
 import { notify } from './notify.js';
@@ -18,12 +18,8 @@ export async function tellOfSessions(call) {
 
 /** Sends one notice about each session to the families of its bookings. */
 export async function notifyFamilies(call, kind, bookings) {
-  const families = new Map();
-  for (const { sessionId, userId } of bookings) {
-    families.set(sessionId, (families.get(sessionId) ?? new Set()).add(userId));
-  }
-  const groups = [...families].map(([sessionId, userIds]) => ({
-    userIds: [...userIds],
+  const groups = [...groupedBy(bookings, ({ sessionId }) => sessionId)].map(([sessionId, onSession]) => ({
+    userIds: onSession.map(({ userId }) => userId),
     data: { sessionId },
   }));
   await notify(call, { kind, groups });

@@ -4,6 +4,7 @@ import { redactedError } from '../../db/errors.js';
 import { later } from '../../moments.js';
 import { activeAmong } from '../../repositories/audience.js';
 import { inClub } from '../../repositories/walls.js';
+import { groupedBy } from '../../rows.js';
 import { noticeOf } from './notices.js';
 
 const lifeOf = ({ code }) => (code ? { minutes: CODE_MINUTES } : { days: 3 });
@@ -51,12 +52,7 @@ async function wordOneNotice(system, rows) {
  * left out if its notice no longer applies, or its reader has switched it off or left the club.
  */
 export async function wordRows(system, rows) {
-  const byNotice = new Map();
-  for (const row of rows) {
-    const key = JSON.stringify([row.kind, row.club?.id, row.data]);
-    if (!byNotice.has(key)) byNotice.set(key, []);
-    byNotice.get(key).push(row);
-  }
+  const byNotice = groupedBy(rows, ({ kind, club, data }) => JSON.stringify([kind, club?.id, data]));
   const worded = [];
   for (const same of byNotice.values()) worded.push(...(await wordOneNotice(system, same)));
   return worded;
