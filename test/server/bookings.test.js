@@ -228,6 +228,33 @@ describe('holds', () => {
   });
 });
 
+describe('a session that is over', () => {
+  test('when moved to a later day, drops those who have since left or stopped coaching', async () => {
+    const { club, ann, ben, committee, session, statuses } = await setUp();
+    const coach = await enrol(club, 'coach');
+    await editSession(committee, session, { coachId: coach.id });
+    const bookings = [await book(ann, session), await book(ben, session)];
+    server.clock.set(session.endsAt);
+    for (const leaver of [ann, coach]) await leaver.post('/club/leave');
+
+    const [startsAt, endsAt] = [48, 49].map((hours) => server.clock.after({ hours }));
+    assert.equal((await editSession(committee, session, { startsAt, endsAt })).coachId, null);
+    assert.deepEqual(await statuses(...bookings), ['cancelled', 'confirmed']);
+  });
+
+  test('when cancelled with its later weeks, tells those booked on the weeks to come', async () => {
+    const { ann, ben, committee, session } = await setUp(threeWeeks());
+    await book(ann, session);
+    await book(ben, (await ben.list('/sessions')).at(-1));
+    server.clock.set(session.endsAt);
+    await committee.post(`/sessions/${session.id}/cancel-rest`);
+    await server.sweep();
+
+    await server.mailbox.next(ben.email, /2 weeks of .* will not go ahead/);
+    assert.ok(!server.mailbox.sentTo(ann.email).some(({ subject }) => /cancelled/.test(subject)));
+  });
+});
+
 test("handing on a leaver's places tells of each one, in no more queries for four than for one", async () => {
   const club = await startClub(await signUp(server));
 

@@ -3,6 +3,7 @@ import { after, afterEach, describe, test } from 'node:test';
 import { loadNotices } from '../../server/src/services/delivery/notices.js';
 import { notify } from '../../server/src/services/notify.js';
 import { inClub } from '../../server/src/repositories/walls.js';
+import { book, cancelBooking } from '../support/bookings.js';
 import { addPhone, bookedMember, startServerWithGateway } from '../support/notifications.js';
 import { enrol, memberRow, signInAgain, signUp, startClub } from '../support/people.js';
 
@@ -116,6 +117,35 @@ describe('a push', () => {
     assert.deepEqual(gateway.sentTo(phone.token), []);
   });
 
+  test('that offers a place lasts only as long as the hold, and is dropped after it', async () => {
+    const { session, edit } = await bookedMember(club, { price: 500, capacity: 1 });
+    const waiting = [await enrol(club), await enrol(club)];
+    const [prompt, late] = await Promise.all(waiting.map((person) => addPhone(person)));
+    for (const person of waiting) await book(person, session);
+    await edit({ capacity: 2 });
+    const { expiration } = await gateway.next(prompt.token, /come free/);
+    assert.ok(expiration * 1000 <= Date.parse(server.clock.after({ minutes: 15 })));
+
+    await heldBack(
+      () => edit({ capacity: 3 }),
+      () => server.clock.advance({ minutes: 15 }),
+    );
+    await gateway.next(late.token, /has run out/);
+    assert.equal(gateway.sentTo(late.token).length, 1);
+  });
+
+  test('that confirms a place is dropped if the place is given up while it waits', async () => {
+    const { session, edit } = await bookedMember(club, { capacity: 1 });
+    const person = await enrol(club);
+    const { token } = await addPhone(person);
+    const booking = await book(person, session);
+    await heldBack(
+      () => edit({ capacity: 2 }),
+      () => cancelBooking(person, booking),
+    );
+    assert.deepEqual(gateway.sentTo(token), []);
+  });
+
   test('is dropped if its reader is removed from the club while it waits', async () => {
     const { member, edit } = await bookedMember(club);
     const { token } = await addPhone(member);
@@ -205,6 +235,16 @@ describe('when the gateway', () => {
     await mailbox.next(other.member.email, /Bottom pitch/);
 
     await server.restart({ meanwhile: () => gateway.setState('up') });
+    await sweepAfter({ minutes: 1 });
+    assert.equal(gateway.sentTo(token).length, 1);
+  });
+
+  test('accepts a push without a report, the push is not sent again', async () => {
+    const { member, edit } = await bookedMember(club);
+    const { token } = await addPhone(member);
+    gateway.setState('terse');
+    await edit({ venue: 'Sports hall' });
+    await server.sweep();
     await sweepAfter({ minutes: 1 });
     assert.equal(gateway.sentTo(token).length, 1);
   });

@@ -30,7 +30,9 @@ export async function startGateway() {
     if (state === 'down') return response.sendStatus(503);
     if (notifications.length > MOST_IN_A_REQUEST || !notifications.every(isWellFormed))
       return response.sendStatus(400);
-    response.json({ success: 'ok', counts: notifications.length, logs: notifications.flatMap(deliver) });
+    const logs = notifications.flatMap(deliver);
+    if (state === 'terse') return response.sendStatus(200);
+    response.json({ success: 'ok', counts: notifications.length, logs });
   });
   const listener = app.listen(0, '127.0.0.1');
   await once(listener, 'listening');
@@ -49,7 +51,7 @@ export async function startGateway() {
     /** Has Apple or Google refuse a token with this error, or accept it again with none. */
     refuse: (token, error) => refusals.set(token, error),
 
-    /** Takes up, down or hanging. Requests that were left hanging are cut off. */
+    /** Takes up, terse (it gives no report), down or hanging. Requests that were left hanging are cut off. */
     setState(next) {
       if (state === 'hanging') listener.closeAllConnections();
       state = next;

@@ -36,6 +36,15 @@ const toNotification = (push, settings) => ({
   ...PLATFORMS[push.platform](push, settings),
 });
 
+// The gateway has accepted the pushes, so a report that cannot be read is no reason to send them again.
+function logsIn(reply) {
+  try {
+    return JSON.parse(reply).logs ?? [];
+  } catch {
+    return [];
+  }
+}
+
 async function post(settings, pushes, signal) {
   const response = await fetch(`${settings.pushGatewayUrl}/api/push`, {
     method: 'POST',
@@ -45,7 +54,7 @@ async function post(settings, pushes, signal) {
   });
   const reply = await response.text();
   if (!response.ok) throw new Error(`The gateway answered ${response.status}`);
-  return JSON.parse(reply).logs ?? [];
+  return logsIn(reply);
 }
 
 // The gateway masks tokens in its log, so an entry is matched by id.

@@ -1,5 +1,5 @@
 import { may } from '#rules/permissions.js';
-import { hasEnded } from '#rules/places.js';
+import { hasEnded, hasStarted } from '#rules/places.js';
 import { conflict } from '../refusals.js';
 import { standingBookings } from '../repositories/bookings.js';
 import { laterRepeatIds, lockSessions, updateSessions } from '../repositories/sessions.js';
@@ -9,18 +9,24 @@ import { demand } from './demand.js';
 import { tellClub } from './live.js';
 import { notify } from './notify.js';
 import { checkCoach, checkTiming, describeSession } from './sessions.js';
+import { withdrawLeaversFrom } from './withdrawals.js';
 
 const TERMS = ['price', 'coachId'];
 const TIME_AND_PLACE = ['startsAt', 'endsAt', 'venue'];
 
 const touches = (changes, fields) => fields.some((field) => field in changes);
 
-/** Tells everyone booked or waiting, and each coach unless it was their own doing. */
-async function notifyConcerned(call, kind, sessions, bookings, data) {
-  if (sessions.every((session) => hasEnded(session, call.now))) return;
-  const coachIds = sessions.map(({ coachId }) => coachId).filter((id) => id && id !== call.user.id);
-  const userIds = [...new Set([...bookings.map(({ userId }) => userId), ...coachIds])];
-  await notify(call, { kind, userIds, data: { sessionId: sessions[0].id, ...data } });
+/** Tells everyone booked or waiting on those not yet over, and each coach unless it was their own doing. */
+async function notifyConcerned(call, kind, sessions, bookings) {
+  const toCome = sessions.filter((session) => !hasEnded(session, call.now));
+  if (toCome.length === 0) return;
+  const ids = idsOf(toCome);
+  const userIds = [
+    ...bookings.filter(({ sessionId }) => ids.includes(sessionId)).map(({ userId }) => userId),
+    ...toCome.map(({ coachId }) => coachId).filter((id) => id && id !== call.user.id),
+  ];
+  const weeks = toCome.length > 1 && { weeks: toCome.length, until: toCome.at(-1).endsAt };
+  await notify(call, { kind, userIds, data: { sessionId: ids[0], ...weeks } });
 }
 
 // A thread shows its session's title, time and venue.
@@ -33,7 +39,7 @@ async function cancelSessions(call, sessions) {
   await updateSessions(call, idsOf(sessions), { status: 'cancelled' });
   const bookings = await standingBookings(call, idsOf(sessions));
   await cancelBookings(call, bookings, 'session_cancelled');
-  await notifyConcerned(call, 'session.cancelled', sessions, bookings, { later: sessions.length - 1 });
+  await notifyConcerned(call, 'session.cancelled', sessions, bookings);
   await tellOfEdit(call);
 }
 
@@ -49,7 +55,8 @@ async function changeSession(call, before, changes) {
   checkTiming({ ...before, ...changes });
   await checkCoach(call, changes.coachId);
   const [session] = await updateSessions(call, [before.id], changes);
-  return session;
+  const isPutBack = hasStarted(before, call.now) && !hasStarted(session, call.now);
+  return isPutBack ? withdrawLeaversFrom(call, session) : session;
 }
 
 async function followChange(call, session, isNews) {

@@ -40,10 +40,14 @@ export function checkTiming(times, timeZone) {
   if (problem) throw invalid(problem);
 }
 
+/** Whether a person may coach here. That cannot change until this transaction ends. */
+export async function canCoach(call, personRef) {
+  const [person] = await holdActivePeople(call, [personRef]);
+  return Boolean(person) && roleAllows(person.role, 'register.take');
+}
+
 export async function checkCoach(call, coachId) {
-  if (!coachId) return;
-  const [coach] = await holdActivePeople(call, [coachId]);
-  if (!coach || !roleAllows(coach.role, 'register.take')) {
+  if (coachId && !(await canCoach(call, coachId))) {
     throw invalid({ coachId: 'Choose a coach or a committee member of this club' });
   }
 }
