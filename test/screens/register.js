@@ -58,6 +58,14 @@ export default [
     shows: 'Check who is here',
   },
   {
+    name: 'one name found',
+    route: 'Register',
+    who: 'sam',
+    at: lastWeek('/register'),
+    steps: ({ type }) => type('Find on the register', 'tobi'),
+    shows: 'Was marked absent by Dan Whitlock',
+  },
+  {
     name: 'walk-in search',
     route: 'Register',
     who: 'dan',

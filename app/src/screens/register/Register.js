@@ -4,9 +4,9 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Hero } from '../../components/Hero';
 import { List } from '../../components/List';
-import { Loaded } from '../../components/Loaded';
-import { NoAccess } from '../../components/Problem';
 import { Screen } from '../../components/Screen';
+import { matchesSearch, SearchField } from '../../components/SearchField';
+import { useQueryState } from '../../components/useQueryState';
 import { useClub } from '../../context/ClubContext';
 import { useRegister } from '../../services/registers';
 import { onForeground } from '../../utils/foreground';
@@ -19,6 +19,8 @@ import { RefusedBanner } from './unsent';
 import { useMarking } from './useMarking';
 import { WalkInSheet } from './WalkInSheet';
 
+const SEARCH_ABOVE = 8;
+
 // A browser drops the lock when its tab is hidden, so each return takes a new one.
 function useStayAwake() {
   const [tag, setTag] = useState(uniqueKey);
@@ -26,7 +28,7 @@ function useStayAwake() {
   useKeepAwake(tag, { suppressDeactivateWarnings: true });
 }
 
-function useWalkInButton(navigation, setSearching) {
+function useWalkInButton(navigation, setAdding) {
   useLayoutEffect(() => {
     const headerRight = () => (
       <Button
@@ -35,44 +37,50 @@ function useWalkInButton(navigation, setSearching) {
         icon="account-plus"
         label="Walk-in"
         spokenLabel="Add a walk-in"
-        onPress={() => setSearching(true)}
+        onPress={() => setAdding(true)}
       />
     );
     navigation.setOptions({ headerRight });
     return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, setSearching]);
+  }, [navigation, setAdding]);
 }
 
-function RegisterPage({ navigation, register }) {
+function RegisterPage({ navigation, register, offlineBar }) {
   const { title, startsAt, endsAt } = register;
   const { timeZone } = useClub();
   const marking = useMarking(register);
-  const [searching, setSearching] = useState(false);
+  const [adding, setAdding] = useState(false);
+  const [typed, setTyped] = useState('');
   useStayAwake();
-  useWalkInButton(navigation, setSearching);
+  useWalkInButton(navigation, setAdding);
 
   return (
     <Screen scroll={false} top={<Counts rows={marking.rows} />} footer={<SaveBar marking={marking} />}>
       <List
         rows
-        items={marking.rows}
+        items={typed ? marking.rows.filter(({ name }) => matchesSearch(name, typed)) : marking.rows}
         keyOf={({ personRef }) => personRef}
         header={
           <>
             <Hero card eyebrow={formatWhen(startsAt, endsAt, timeZone)} title={title} />
             <RegisterNotices register={register} local={marking.local} />
+            {register.people.length > SEARCH_ABOVE && (
+              <SearchField label="Find on the register" value={typed} onChange={setTyped} />
+            )}
           </>
         }
         sectionOf={({ walkIn }) => (walkIn ? 'Walk-ins' : null)}
         renderItem={(row) => <RegisterRow {...row} onMark={marking.mark} />}
         empty={{
           icon: 'account-group',
-          title: 'Nobody has booked',
+          title: typed ? 'Nobody on the register matches' : 'Nobody has booked',
           message: 'Add whoever turns up as a walk-in.',
-          action: { label: 'Add a walk-in', kind: 'secondary', onPress: () => setSearching(true) },
+          action: { label: 'Add a walk-in', kind: 'secondary', onPress: () => setAdding(true) },
         }}
       />
-      {searching && <WalkInSheet marking={marking} onClose={() => setSearching(false)} />}
+      {/* Below the rows, so that a signal that comes and goes moves none of them. */}
+      {offlineBar}
+      {adding && <WalkInSheet marking={marking} onClose={() => setAdding(false)} />}
     </Screen>
   );
 }
@@ -80,19 +88,15 @@ function RegisterPage({ navigation, register }) {
 export function Register({ navigation, route }) {
   const { sessionId } = route.params;
   const query = useRegister(sessionId);
+  const { instead, bar } = useQueryState([query]);
+  if (!instead)
+    return <RegisterPage key={sessionId} navigation={navigation} register={query.data} offlineBar={bar} />;
 
   // A coach who was taken off the session while marking it must learn what became of the marks.
-  if (query.error?.status === 403) {
-    return (
-      <Screen>
-        <RefusedBanner sessionId={sessionId} />
-        <NoAccess />
-      </Screen>
-    );
-  }
   return (
-    <Loaded query={query}>
-      {(register) => <RegisterPage key={register.id} navigation={navigation} register={register} />}
-    </Loaded>
+    <Screen>
+      <RefusedBanner sessionId={sessionId} />
+      {instead}
+    </Screen>
   );
 }

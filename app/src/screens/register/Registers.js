@@ -1,14 +1,11 @@
-import { dayHeading, localDay } from '#rules/dates.js';
 import { Banner } from '../../components/Banner';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
-import { useClub } from '../../context/ClubContext';
 import { useKeptRegisters } from '../../services/registers';
 import { useNow } from '../../utils/useNow';
 import { KeptRegister } from './KeptRegister';
 
 export function Registers() {
-  const { timeZone } = useClub();
   const now = useNow();
   const query = useKeptRegisters();
   return (
@@ -24,7 +21,6 @@ export function Registers() {
             />
           )
         }
-        sectionOf={({ startsAt }) => dayHeading(localDay(startsAt, timeZone), localDay(now, timeZone))}
         renderItem={(register) => <KeptRegister register={register} now={now} />}
         empty={{
           icon: 'clipboard-check-outline',
