@@ -9,12 +9,12 @@ import { useClub } from '../context/ClubContext';
 /** The key of a read in its cache, for setQueryData. */
 export const keyOf = ({ path, params = {}, list = false }) => [path, params, list ? 'list' : 'one'];
 
-function optionsFor(connection, clubId, { path, params, list, store, ...options }) {
+function optionsFor(connection, clubId, { path, params, list, store, background, ...options }) {
   return {
     queryKey: keyOf({ path, params, list }),
     queryFn: ({ pageParam }) => connection.request({ clubId, path, params: { ...params, after: pageParam } }),
     ...(list && { initialPageParam: null, getNextPageParam: (page) => page.next }),
-    ...(store && { meta: { store } }),
+    ...(store && { meta: { store, background } }),
     ...options,
   };
 }
@@ -46,6 +46,7 @@ function useChange(clubId, describe, { changes, ...options } = {}) {
 /**
  * Reads one thing: `useClubQuery(`/sessions/${id}`)`. Options are TanStack's, with `params` for the query
  * string and `store`: 'never' keeps a reply off the device, and 'first' keeps it there ahead of others.
+ * With `background` too, a mutation does not refetch it: the socket says when to.
  */
 export const useClubQuery = (path, options) => useOne(useClub().id, { path, ...options });
 export const useAccountQuery = (path, options) => useOne(undefined, { path, ...options });

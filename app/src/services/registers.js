@@ -9,7 +9,7 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 
 // The socket says when these change. The interval only moves the week along.
-const KEPT = { meta: { store: 'first', background: true }, staleTime: HOUR_MS, refetchInterval: HOUR_MS };
+const KEPT = { store: 'first', background: true, staleTime: HOUR_MS, refetchInterval: HOUR_MS };
 
 const keyOfRegister = (id) => keyOf({ path: PATH, params: { id } });
 
@@ -34,7 +34,7 @@ function keepOnly(client, registers) {
   const ids = new Set(registers.map(({ id }) => id));
   const isOther = ({ queryKey: [, { id }] }) => id && !ids.has(id);
   client.removeQueries({ ...EVERY_REGISTER, type: 'inactive', predicate: isOther });
-  client.setQueryDefaults(EVERY_REGISTER.queryKey, { meta: KEPT.meta });
+  client.setQueryDefaults(EVERY_REGISTER.queryKey, { meta: { store: KEPT.store } });
   const now = Date.now();
   registers.forEach((register, index) =>
     client.setQueryData(keyOfRegister(register.id), withClockGap(register), { updatedAt: now - index }),
@@ -69,7 +69,7 @@ export function useRegister(id) {
   const read = { clubId: useClub().id, path: `${PATH}/${encodeURIComponent(id)}` };
   return useClubQuery(PATH, {
     params: { id },
-    meta: KEPT.meta,
+    store: KEPT.store,
     queryFn: () => request(read).then(withClockGap),
   });
 }
