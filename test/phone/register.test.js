@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { requireOptionalNativeModule } from 'expo';
+import { useKeepAwake } from 'expo-keep-awake';
 import { setUpRegister } from '../support/registers';
-import { openAs, press, restart, screen, see, server, setAppState, setOffline, waitFor } from './phone';
+import { openAs, press, restart, see, server, setAppState, setOffline, waitFor } from './phone';
 
 const storedMarks = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.includes('.mark.'));
 const reaches = (onServer, marks) => waitFor(async () => expect(await onServer()).toEqual(marks));
@@ -25,19 +25,19 @@ test('three marks taken offline outlast a restart, and move from local to synced
   expect(await onServer()).toEqual({ Ada: 'present', Ben: 'present', Cy: 'present' });
 });
 
-test('the screen stays awake for the register, and a phone locked without Save still sends it', async () => {
-  const keepAwake = requireOptionalNativeModule('ExpoKeepAwake');
-  const { coach, path, onServer } = await setUpRegister(server);
-  await openAs(coach, path);
+test('the register asks to keep the screen awake, and a phone locked without Save still sends it', async () => {
+  const { coach, onServer } = await setUpRegister(server);
+  useKeepAwake.mockClear();
+  await openAs(coach);
+  await see('Take Register');
+  expect(useKeepAwake).not.toHaveBeenCalled();
+  await press('Take Register');
   await press('Late: Ben');
-  const [tag] = keepAwake.activate.mock.lastCall;
-  expect(keepAwake.deactivate).not.toHaveBeenCalledWith(tag);
+  expect(useKeepAwake).toHaveBeenCalled();
 
   await setAppState('background');
   await reaches(onServer, { Ben: 'late' });
   await setAppState('active');
-  screen.unmount();
-  expect(keepAwake.deactivate.mock.lastCall).toEqual(keepAwake.activate.mock.lastCall);
 });
 
 test('a mark that a full phone could not store is stored by Save once there is room', async () => {

@@ -39,6 +39,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
 jest.mock('expo-crypto', () => require('node:crypto'));
 
 jest.mock('expo-constants', () => ({
