@@ -27,7 +27,7 @@ function stateOf({ line, local }, userId, timeZone) {
       detail: local.tap ? 'Not saved yet' : 'Waiting to sync',
     };
   }
-  if (!line.mark) return { icon: 'circle-outline', colour: 'body', words: 'Not marked', detail: 'Booked' };
+  if (!line.mark) return { icon: 'circle-outline', colour: 'body', words: 'Booked', detail: 'Not marked' };
   const detail = `${formatTime(line.takenAt, timeZone)} by ${takerName(line, userId)}`;
   return { icon: 'cloud-check', colour: 'good', words: 'Synced', detail };
 }
