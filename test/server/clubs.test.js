@@ -8,7 +8,7 @@ import randomLives from './clubs/randomLives.js';
 import roles from './clubs/roles.js';
 import settings from './clubs/settings.js';
 
-const server = await startServer({ env: { PLATFORM_FEE_FLAT: 'GBP=35,JPY=50' } });
+const server = await startServer({ env: { PLATFORM_FEE_FLAT: 'GBP=35,JPY=50', TRUST_PROXY: '1' } });
 after(server.stop);
 afterEach(() => server.clock.reset());
 

@@ -7,7 +7,7 @@ import {
   signingInDevice,
   signInRenewal,
 } from '#rules/schemas/accounts.js';
-import { withNetwork } from '../http/network.js';
+import { networkOf, withNetwork } from '../http/network.js';
 import { clearRefreshCookie, readRefreshCookie, setRefreshCookie } from '../http/refreshCookie.js';
 import { resetByCode, sendResetCode, signInByPassword } from '../services/accounts/passwords.js';
 import { queueAtDoor } from '../services/accounts/queues.js';
@@ -63,7 +63,10 @@ export default [
     body: signInRenewal,
     reply: grant,
     handle: orAsCookie((steps, { body }, { request }) =>
-      renewSignIn(steps, body.cookie ? readRefreshCookie(steps.settings, request) : body.refreshToken),
+      renewSignIn(steps, {
+        refreshToken: body.cookie ? readRefreshCookie(steps.settings, request) : body.refreshToken,
+        network: networkOf(request),
+      }),
     ),
   },
   {

@@ -70,3 +70,6 @@ export function preparedByFilters(name, query) {
  */
 export const named = (fields) =>
   Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, sql`${field}`.as(name)]));
+
+/** A placeholder, cast to its SQL type. */
+export const given = (name, type) => sql`${sql.placeholder(name)}::${sql.raw(type)}`;

@@ -1,12 +1,11 @@
 import { and, count, desc, eq, inArray, isNotNull, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
-import { prepared } from '../db/prepared.js';
+import { given, prepared } from '../db/prepared.js';
 import { clubs } from '../db/schema/clubs.js';
 import { devicePreferences, pushTokens } from '../db/schema/devices.js';
 import { outbox } from '../db/schema/outbox.js';
 import { users } from '../db/schema/people.js';
 import { switchColumns } from './devices.js';
 
-const given = (name, type) => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
 const NOW = given('now', 'timestamptz');
 
 const hasFailed = and(inArray(outbox.lane, outbox.lane.enumValues), isNull(outbox.dueAt));

@@ -1,11 +1,10 @@
 import { and, eq, lt, not, sql } from 'drizzle-orm';
-import { prepared } from '../db/prepared.js';
+import { given, prepared } from '../db/prepared.js';
 import { messages, readers } from '../db/schema/chat.js';
 import { clubMembers } from '../db/schema/members.js';
 import { users } from '../db/schema/people.js';
 import { followersOfSession, isBehind, isShownTo } from './following.js';
 
-const given = (name, type) => sql`${sql.placeholder(name)}::${sql.raw(type)}`;
 const THREAD_ID = given('threadId', 'uuid');
 const POSITION = given('position', 'int');
 

@@ -5,22 +5,22 @@ import { currentClub, lockClub } from '../repositories/clubs.js';
 import { changeInvitation, findInvitationTo, saveInvitations } from '../repositories/invitations.js';
 import { findListed } from '../repositories/memberList.js';
 import { findActiveByEmail, findActivePerson, listFamilyRows } from '../repositories/members.js';
-import { inClub } from '../repositories/walls.js';
+import { acrossClubs, inClub } from '../repositories/walls.js';
 import { logMemberChange } from './clubLog.js';
 import { notify } from './notify.js';
 import { refreshInvitees, refreshPickers } from './pickers.js';
-import { rateLimit, spend } from './rateLimits.js';
+import { demandAllowance, overspent, rateLimit, spend } from './rateLimits.js';
 import { takeTurn } from './seats.js';
 
 const DAY = { days: 1 };
 
 // Enough for the largest import and a day's corrections to it.
-const sentBy = rateLimit('invitations from user', {
+export const sentBy = rateLimit('invitations from user', {
   most: LIMITS.importRows + 1000,
   per: DAY,
   message: 'You have sent too many invitations today',
 });
-const sentOneByOneBy = rateLimit('single invitations from user', {
+export const sentOneByOneBy = rateLimit('single invitations from user', {
   most: 300,
   per: { hours: 1 },
   message: 'You have sent too many invitations one at a time',
@@ -38,7 +38,14 @@ const sentToAddressBy = rateLimit('invitations to address from user', {
 export async function sendInvitations(call, invitees) {
   await spend(call, [sentBy(call.user.id)], invitees.length);
   const sent = await saveInvitations(call, invitees, later(call.now, { days: LIMITS.invitationDays }));
-  const letters = sent.map(({ id, email }) => ({ email, data: { invitationId: id } }));
+  // One address that has had its fill of mail is invited all the same, so that it holds up no import.
+  const flooded = await overspent(
+    call,
+    sent.map(({ email }) => sentToAddressBy(call.user.id, email)),
+  );
+  const letters = sent
+    .filter((invitation, index) => !flooded[index])
+    .map(({ id, email }) => ({ email, data: { invitationId: id } }));
   await notify(call, { kind: 'invitation.sent', letters });
   await refreshInvitees(call, sent);
   return sent;
@@ -56,7 +63,9 @@ async function demandSomeoneToInvite(call, email) {
 export async function invite(call, invitee) {
   await takeTurn(call, 'member.manage');
   await demandSomeoneToInvite(call, invitee.email);
-  await spend(call, [sentOneByOneBy(call.user.id), sentToAddressBy(call.user.id, invitee.email)]);
+  await spend(call, [sentOneByOneBy(call.user.id)]);
+  const toAddress = sentToAddressBy(call.user.id, invitee.email);
+  await acrossClubs(call, (outside) => demandAllowance(outside, [toAddress]));
   const [{ id: invitationId }] = await sendInvitations(call, [invitee]);
   await logMemberChange(call, { kind: 'invitation.sent', invitationId, details: { role: invitee.role } });
   return findListed(call, invitationId);

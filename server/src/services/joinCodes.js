@@ -27,16 +27,20 @@ export const wrongCode = () =>
 const wrongCodes = (name, most, per) =>
   rateLimit(`join codes ${name}`, { most, per, message: 'Too many wrong join codes' });
 
-const fromUser = wrongCodes('from user', 10, { minutes: 15 });
+const wrongFromUser = wrongCodes('from user', 10, { minutes: 15 });
 // A hall full of people may mistype one code on one Wi-Fi.
-const fromNetwork = wrongCodes('from network', 300, { hours: 1 });
+export const wrongFromNetwork = wrongCodes('from network', 300, { hours: 1 });
 
 /** For a route with `steps`. A code that is turned off is refused just as an unknown one is. */
 export async function clubWithCode(steps, joinCode, network) {
-  const club = await limitGuesses(steps, [fromUser(steps.user.id), fromNetwork(network)], async () => {
-    const holder = await steps.transaction((call) => findClubByCode(call, joinCode), { readOnly: true });
-    return holder?.joinByCode && holder;
-  });
+  const club = await limitGuesses(
+    steps,
+    [wrongFromUser(steps.user.id), wrongFromNetwork(network)],
+    async () => {
+      const holder = await steps.transaction((call) => findClubByCode(call, joinCode), { readOnly: true });
+      return holder?.joinByCode && holder;
+    },
+  );
   if (!club) throw wrongCode();
   return club;
 }

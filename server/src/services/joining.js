@@ -54,14 +54,19 @@ async function bringFamily(call, { role, kind }, { dependantIds, guardianOnly })
   return describeClub({ ...call, role: already?.role ?? role });
 }
 
-async function joinAsInvited(call, { id, role, children }, who) {
+/** An invitation that names children is for those alone. Any other is for the whole family. */
+async function liftRemovals(call, named) {
   const family = (await listFamilyRows(call, call.user.id)).map(({ personRef }) => personRef);
-  await changeMembers(call, family, { removed: false });
+  await changeMembers(call, named.length > 0 ? named : family, { removed: false });
+}
+
+async function joinAsInvited(call, { id, role, children }, who) {
   await nameInvitee(call, id, call.user.id);
   await deleteInvitation(call, id);
 
   // A club's role cannot write to `people`, which belongs to no club.
   const named = await acrossClubs(call, (account) => matchOrAddDependants(account, children));
+  await liftRemovals(call, named);
   const dependantIds = [...who.dependantIds, ...named];
   return bringFamily(call, { role, kind: 'invitation.accepted' }, { ...who, dependantIds });
 }

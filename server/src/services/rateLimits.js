@@ -3,7 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { later } from '../moments.js';
 import { tooOften } from '../refusals.js';
-import { addToCounter, deleteCounters, listRunningCounters } from '../repositories/rateCounters.js';
+import { addToCounters, deleteCounters, listRunningCounters } from '../repositories/rateCounters.js';
 import { acrossClubs } from '../repositories/walls.js';
 import { hashSecret } from '../secrets.js';
 
@@ -25,14 +25,19 @@ const usedUp = ({ now }, { message }, { resetsAt }) =>
     differenceInSeconds(resetsAt, now, UP),
   );
 
+/** Takes `amount` from each allowance. Gives, for each, its counter if that has passed the limit. */
+export async function overspent(call, allowances, amount = 1) {
+  if (call.clubId) return acrossClubs(call, (outside) => overspent(outside, allowances, amount));
+  const fresh = allowances.map(({ key, per }) => ({ key, resetsAt: later(call.now, per) }));
+  const counters = new Map((await addToCounters(call, fresh, amount)).map((each) => [each.key, each]));
+  return allowances.map(({ key, most }) => counters.get(key).count > most && counters.get(key));
+}
+
 /** Takes `amount` from each allowance, or refuses. Like any write, it is undone with its transaction. */
-export async function spend(call, allowances, amount = 1) {
-  if (call.clubId) return acrossClubs(call, (outside) => spend(outside, allowances, amount));
-  for (const allowance of allowances) {
-    const { key, per, most } = allowance;
-    const counter = await addToCounter(call, { key, amount, resetsAt: later(call.now, per) });
-    if (counter.count > most) throw usedUp(call, allowance, counter);
-  }
+export async function spend(call, allowances, amount) {
+  const counters = await overspent(call, allowances, amount);
+  const index = counters.findIndex(Boolean);
+  if (index >= 0) throw usedUp(call, allowances[index], counters[index]);
 }
 
 /** Refuses if any of these allowances is used up. */

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inClub } from '../../../server/src/repositories/walls.js';
-import { sendInvitations } from '../../../server/src/services/invitations.js';
+import { sendInvitations, sentBy, sentOneByOneBy } from '../../../server/src/services/invitations.js';
+import { useAllButOne } from '../../support/allowances.js';
 import { addDependant, enrol, memberRow, newAddress, signUp, startClub } from '../../support/people.js';
 import { openSocket } from '../../support/socket.js';
 
@@ -130,6 +131,26 @@ export default (server) => {
     await assert.rejects(invite((await startClub(club.founder)).founder, person), { status: 429 });
     await server.sweep();
     assert.equal(server.mailbox.sentTo(person.email).filter(({ text }) => /invited/.test(text)).length, 10);
+  });
+
+  test('a person sends a limited number one at a time in an hour, and can still import', async () => {
+    const { founder } = await startClub(await signUp(server));
+    await useAllButOne(server, sentOneByOneBy(founder.id));
+    await invite(founder, { email: newAddress() });
+    await assert.rejects(invite(founder, { email: newAddress() }), { status: 429, message: /one at a time/ });
+    assert.equal((await founder.post('/members/import', newAddress())).invitations, 1);
+    server.clock.advance({ hours: 1 });
+    await invite(founder, { email: newAddress() });
+  });
+
+  test("an import that would pass a person's limit for the day invites nobody, and uses none of it", async () => {
+    const club = await startClub(await signUp(server));
+    await useAllButOne(server, sentBy(club.founder.id));
+    const refusal = { status: 429, message: /too many invitations today/ };
+    await assert.rejects(club.founder.post('/members/import', `${newAddress()}\n${newAddress()}`), refusal);
+    assert.deepEqual(await openIn(club), []);
+    await invite(club.founder, { email: newAddress() });
+    await assert.rejects(invite(club.founder, { email: newAddress() }), refusal);
   });
 
   test("an invitation's children arrive when the parent accepts, matched to those they have", async () => {

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { wrongFromNetwork } from '../../../server/src/services/joinCodes.js';
+import { useAllButOne } from '../../support/allowances.js';
 import { addDependant, enrol, memberRow, signUp, startClub } from '../../support/people.js';
 
 const join = (person, joinCode, more) => person.post('/clubs/join', { joinCode, ...more });
@@ -74,6 +76,17 @@ export default (server) => {
     await enrol(club);
     server.clock.advance({ minutes: 16 });
     assert.equal((await join(guesser, club.joinCode)).role, 'member');
+  });
+
+  test('one network cannot go on guessing codes with account after account', async () => {
+    const [club, first] = await clubAndStranger();
+    const second = await signUp(server);
+    const statusFrom = async (network, person, joinCode) =>
+      (await person.send('POST', '/clubs/join', { joinCode }, { 'X-Forwarded-For': network })).status;
+    await useAllButOne(server, wrongFromNetwork('192.0.2.1'));
+    assert.equal(await statusFrom('192.0.2.1', first, 'OOOOOO'), 404);
+    assert.equal(await statusFrom('192.0.2.1', second, club.joinCode), 429);
+    assert.equal(await statusFrom('192.0.2.2', second, club.joinCode), 200);
   });
 
   test('a guardian who joins only for a child still gets a row, and other children stay out', async () => {

@@ -163,6 +163,30 @@ export default function inviting(server) {
     );
   });
 
+  test('importing and withdrawing over and over cannot flood an address, or hold up the other rows', async () => {
+    const [club, flooded, other] = [await newClub(), newAddress(), newAddress()];
+    const open = () => club.founder.list('/members?status=invited');
+    for (let round = 0; round < 10; round += 1) {
+      await bringIn(club, flooded);
+      await server.mailbox.next(flooded);
+      await club.founder.delete(`/members/${(await open())[0].id}`);
+    }
+    await bringIn(club, `${flooded}\n${other}`);
+    assert.deepEqual([await invitationsTo(flooded, other), (await open()).length], [[10, 1], 2]);
+  });
+
+  test('importing a new child does not let their removed sibling back in', async () => {
+    const club = await newClub();
+    const parent = await enrol(club);
+    const removed = await addDependant(parent);
+    const putIn = () => parent.put(`/club/dependants/${removed.id}`);
+    await putIn();
+    await club.founder.delete(`/members/${(await memberRow(club, removed)).id}`);
+    await bringIn(club, sheet(childOf(parent, 'Wren Taylor')));
+    await accept(parent, club);
+    await assert.rejects(putIn(), { status: 409, code: 'removed' });
+  });
+
   test("once an imported parent deletes their account, no table holds their address or their children's names", async (t) => {
     const [joined, declined, unanswered] = [await newClub(), await newClub(), await newClub()];
     const parent = await signUp(server, { name: 'Perpetua Quillfeather' });

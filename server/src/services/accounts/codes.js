@@ -7,12 +7,7 @@ import { countWrongTry, deleteCode, lockLiveCode, putCode } from '../../reposito
 import { hashSecret } from '../../secrets.js';
 import { notify } from '../notify.js';
 import { demandAllowance, spend } from '../rateLimits.js';
-import {
-  codesToAddressDaily,
-  codesToAddressHourly,
-  wrongCodesForAddress,
-  wrongCodesFromNetwork,
-} from './limits.js';
+import { codesToAddress, wrongCodesForAddress, wrongCodesFromNetwork } from './limits.js';
 
 const TRIES = 5;
 const WRONG = "That code isn't right. Check the newest e-mail";
@@ -22,8 +17,7 @@ const keyOf = ({ purpose, address }) => hashSecret(`${purpose} ${address}`);
 const hashCode = (key, code) => hashSecret(`${key} ${code}`);
 
 /** Counts a mail to this address. Calls about one address take turns from here on. */
-export const allowMailTo = (call, email) =>
-  spend(call, [codesToAddressDaily(email), codesToAddressHourly(email)]);
+export const allowMailTo = (call, email) => spend(call, codesToAddress(email));
 
 /** Fills a slot, and gives the code. On its own, it makes an address with no account act as if it had one. */
 export async function makeCode(call, slot, owner) {
@@ -39,10 +33,14 @@ export async function mailCode(call, purpose, user, email = user.email) {
   await notify(call, { kind: `code.${purpose}`, userIds: [user.id], email, data: { code } });
 }
 
-async function judge(call, { code, network, ...slot }) {
+async function judge(call, { code, network, alsoCounted = [], ...slot }) {
   const key = keyOf(slot);
   const held = await lockLiveCode(call, key);
-  const allowances = [wrongCodesFromNetwork(network), wrongCodesForAddress(held?.email ?? slot.address)];
+  const allowances = [
+    wrongCodesFromNetwork(network),
+    wrongCodesForAddress(held?.email ?? slot.address),
+    ...alsoCounted,
+  ];
   await demandAllowance(call, allowances);
   if (!held || held.wrongTries >= TRIES) return { problem: RUN_OUT };
   if (held.userId && held.hash === hashCode(key, code)) return { held };
@@ -54,7 +52,8 @@ async function judge(call, { code, network, ...slot }) {
 
 /**
  * Refuses unless `attempt`, a slot with the `code` typed and its `network`, is right. Then does `work`, in
- * the same transaction, with the `{ userId, email }` that the code was sent to.
+ * the same transaction, with the `{ userId, email }` that the code was sent to. A wrong try also
+ * counts against any allowances in the attempt's `alsoCounted`.
  */
 export async function checkCode({ transaction }, attempt, work) {
   const { problem, result } = await transaction(async (call) => {

@@ -9,7 +9,7 @@ const wrongPasswords = (name, most) =>
 
 // The tight limit is for one address from one network, so a stranger's guesses shut out only the stranger.
 export const passwordsForAddressFromNetwork = wrongPasswords('for address from network', 10);
-export const passwordsForAddress = wrongPasswords('for address', 50);
+export const passwordsFromStrangers = wrongPasswords('for address from strangers', 50);
 export const passwordsFromNetwork = wrongPasswords('from network', 300);
 export const passwordsFromSignIn = wrongPasswords('from sign-in', 10);
 
@@ -19,11 +19,20 @@ const wrongCodes = (name, most, per) =>
 export const wrongCodesForAddress = wrongCodes('for address', 15, DAY);
 export const wrongCodesFromNetwork = wrongCodes('from network', 300, HOUR);
 
+// Anyone can try to reset a password, so these keep some of an address's 15 tries for its owner.
+export const wrongResetsFromNetwork = wrongCodes('to reset address from network', 7, DAY);
+export const wrongResetsFromStrangers = wrongCodes('to reset address from strangers', 10, DAY);
+
 const codesSent = (name, most, per) =>
   rateLimit(`codes ${name}`, { most, per, message: 'Too many codes have been asked for' });
 
-export const codesToAddressHourly = codesSent('to address hourly', 8, HOUR);
-export const codesToAddressDaily = codesSent('to address daily', 30, DAY);
+function codesByHourAndDay(name, hourly, daily) {
+  const limits = [codesSent(`${name} daily`, daily, DAY), codesSent(`${name} hourly`, hourly, HOUR)];
+  return (...counted) => limits.map((limit) => limit(...counted));
+}
+
+export const codesToAddress = codesByHourAndDay('to address', 8, 30);
+export const resetCodesFromNetwork = codesByHourAndDay('to reset address from network', 5, 12);
 export const codesFromUser = codesSent('from user', 8, HOUR);
 
 // A whole club may sign up at once on one hall's Wi-Fi.

@@ -8,30 +8,32 @@ import {
 import { deleteFeedOf } from '../../repositories/calendarFeeds.js';
 import { deleteCodesOf } from '../../repositories/codes.js';
 import { limitGuesses, restoreAllowances, spend } from '../rateLimits.js';
-import { allowMailTo, checkCode, mailCode, makeCode, redeemCode } from './codes.js';
+import { checkCode, mailCode, makeCode, redeemCode } from './codes.js';
 import {
   codesFromNetwork,
-  passwordsForAddress,
+  codesToAddress,
   passwordsForAddressFromNetwork,
   passwordsFromNetwork,
   passwordsFromSignIn,
+  passwordsFromStrangers,
+  resetCodesFromNetwork,
+  wrongResetsFromNetwork,
+  wrongResetsFromStrangers,
 } from './limits.js';
 import { hashNewPassword, isPasswordOf } from './passwordHashes.js';
 import { endSignIns, startSignIn } from './signIns.js';
+import { unlessUsual } from './usualNetworks.js';
 
 const wrongDetails = () => new Refusal(401, 'wrong_details', "That e-mail address or password isn't right");
 
 const wrongPassword = (field) => invalid({ [field]: "That isn't your password" });
 
-const guessesAt = (email, network) => [
-  passwordsForAddress(email),
-  passwordsForAddressFromNetwork(email, network),
-];
+const READ = { readOnly: true };
 
 /** The account with this `{ id }` or `{ email }`, if the password is its own. */
 const unlock = (steps, which, password, allowances) =>
   limitGuesses(steps, allowances, async () => {
-    const account = await steps.transaction((call) => findAccount(call, which), { readOnly: true });
+    const account = await steps.transaction((call) => findAccount(call, which), READ);
     return (await isPasswordOf(account, password)) ? account : undefined;
   });
 
@@ -41,12 +43,20 @@ async function holdPassword(call, { user, passwordHash }) {
 }
 
 export async function signInByPassword(steps, { email, password, deviceName, network }) {
-  const allowances = [passwordsFromNetwork(network), ...guessesAt(email, network)];
+  const shared = await steps.transaction(
+    (call) => unlessUsual(call, { email, network }, [passwordsFromStrangers(email)]),
+    READ,
+  );
+  const allowances = [
+    passwordsFromNetwork(network),
+    ...shared,
+    passwordsForAddressFromNetwork(email, network),
+  ];
   const checked = await unlock(steps, { email }, password, allowances);
   if (!checked) throw wrongDetails();
   return steps.transaction(async (call) => {
     if (!(await holdPassword(call, checked))) throw wrongDetails();
-    return startSignIn(call, checked.user, deviceName);
+    return startSignIn(call, checked.user, { deviceName, network });
   });
 }
 
@@ -76,15 +86,20 @@ export async function replaceOwnPassword(steps, { currentPassword, newPassword }
 
 /** Answers, counts and later refuses in the same way whether or not the address has an account. */
 export async function sendResetCode(call, { email, network }) {
-  await spend(call, [codesFromNetwork(network)]);
-  await allowMailTo(call, email);
+  const shared = await unlessUsual(call, { email, network }, codesToAddress(email));
+  await spend(call, [codesFromNetwork(network), ...shared, ...resetCodesFromNetwork(email, network)]);
   const account = await lockAccount(call, { email });
   if (account) await mailCode(call, 'reset', account.user);
   else await makeCode(call, { purpose: 'reset', address: email });
 }
 
 export async function resetByCode(steps, { email, code, password, deviceName, network }) {
-  const attempt = { purpose: 'reset', address: email, code, network };
+  const shared = await steps.transaction(
+    (call) => unlessUsual(call, { email, network }, [wrongResetsFromStrangers(email)]),
+    READ,
+  );
+  const alsoCounted = [...shared, wrongResetsFromNetwork(email, network)];
+  const attempt = { purpose: 'reset', address: email, code, network, alsoCounted };
   // A hash is dear, so a wrong code never gets one.
   await checkCode(steps, attempt);
   const passwordHash = await hashNewPassword(password);
@@ -92,8 +107,11 @@ export async function resetByCode(steps, { email, code, password, deviceName, ne
     await replacePassword(call, userId, passwordHash);
     await deleteFeedOf(call, userId);
     await setVerifiedAddress(call, userId, email);
-    await restoreAllowances(call, guessesAt(email, network));
+    await restoreAllowances(call, [
+      passwordsFromStrangers(email),
+      passwordsForAddressFromNetwork(email, network),
+    ]);
     const { user } = await findAccount(call, { id: userId });
-    return startSignIn(call, user, deviceName);
+    return startSignIn(call, user, { deviceName, network });
   });
 }

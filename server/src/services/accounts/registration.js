@@ -6,6 +6,7 @@ import { allowMailTo, mailCode, redeemCode } from './codes.js';
 import { codesFromNetwork } from './limits.js';
 import { hashNewPassword } from './passwordHashes.js';
 import { startSignIn } from './signIns.js';
+import { rememberNetwork } from './usualNetworks.js';
 
 export async function register({ transaction }, { name, email, password, deviceName, network }) {
   await transaction((call) => spend(call, [codesFromNetwork(network)]));
@@ -14,7 +15,7 @@ export async function register({ transaction }, { name, email, password, deviceN
     await allowMailTo(call, email);
     const user = await claimAddress(call, email, () => addAccount(call, { name, email, passwordHash }));
     await mailCode(call, 'verify', user);
-    return startSignIn(call, user, deviceName);
+    return startSignIn(call, user, { deviceName, network });
   });
 }
 
@@ -34,6 +35,8 @@ export function verifyAddress(steps, { code, network }) {
   const attempt = { purpose: 'verify', address: steps.user.email, code, network };
   return redeemCode(steps, attempt, async (call) => {
     await setVerifiedAddress(call, call.user.id, call.user.email);
-    return { ...call.user, verified: true };
+    const user = { ...call.user, verified: true };
+    await rememberNetwork(call, user, network);
+    return user;
   });
 }

@@ -12,6 +12,7 @@ import {
 } from '../../repositories/tokens.js';
 import { hashSecret, newSecret } from '../../secrets.js';
 import { closeSockets } from '../live.js';
+import { rememberNetwork } from './usualNetworks.js';
 
 export const SIGN_IN_LASTS = { days: 180 };
 const TOKEN_LASTS = { minutes: 15 };
@@ -34,7 +35,8 @@ async function issueTokens(call, signIn) {
   return { token, refreshToken };
 }
 
-export async function startSignIn(call, user, deviceName) {
+export async function startSignIn(call, user, { deviceName, network }) {
+  await rememberNetwork(call, user, network);
   const values = { userId: user.id, deviceName: deviceName || 'Unnamed device', stampKey: newSecret() };
   return { ...(await issueTokens(call, await addSignIn(call, values))), user };
 }
@@ -60,7 +62,7 @@ async function issuerOf(call, refreshToken) {
   return signIn;
 }
 
-async function rotate(call, refreshToken) {
+async function rotate(call, refreshToken, network) {
   const signIn = await issuerOf(call, refreshToken);
   const held = await findWorkingRefreshToken(call, hashSecret(refreshToken));
   if (!held) {
@@ -74,11 +76,12 @@ async function rotate(call, refreshToken) {
     await keepRefreshTokenInUse(call, held.hash);
   }
   const { user } = await findAccount(call, { id: signIn.userId });
+  await rememberNetwork(call, user, network);
   return { ...(await issueTokens(call, signIn)), user };
 }
 
-export async function renewSignIn({ transaction }, refreshToken = '') {
-  const renewed = await transaction((call) => rotate(call, refreshToken));
+export async function renewSignIn({ transaction }, { refreshToken = '', network }) {
+  const renewed = await transaction((call) => rotate(call, refreshToken, network));
   // Refused only now, so that a sign-in which was ended stays ended.
   if (!renewed) throw notSignedIn();
   return renewed;
