@@ -213,9 +213,10 @@ test("Home ticks off a new club's first steps, and shows only the next 3 booking
     personRefs: [club.founder.id],
     restOfRepeat: true,
   });
+  await addSession(club, { title: 'Open day' });
   await enrol(club);
   await expect(main.getByText('Done')).toHaveCount(2);
-  const [booking, another] = [/Top pitch.Confirmed/u, /19 places left/];
+  const [booking, another] = [/Top pitch.Confirmed/u, /Open day.*20 places left/];
   await expect(main.getByRole('button', { name: /Top pitch/ })).toHaveText([
     booking,
     booking,

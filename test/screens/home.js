@@ -8,6 +8,7 @@ const homeOf =
 export default [
   { name: 'parent', route: 'Home', who: 'siobhan', at: homeOf('football'), shows: "Niamh O'Connor" },
   { name: 'coach', route: 'Home', who: 'dan', at: homeOf('football'), shows: "You're coaching" },
+  { name: 'committee', route: 'Home', who: 'sam', at: homeOf('football'), shows: 'to settle' },
   {
     name: 'new club',
     route: 'Home',

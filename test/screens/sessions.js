@@ -78,6 +78,13 @@ export default [
     at: sample('clinic'),
     shows: 'No. 1 on the waitlist',
   },
+  {
+    name: 'detail for its coach',
+    route: 'SessionDetail',
+    who: 'dan',
+    at: sample('match'),
+    shows: 'Need a place too?',
+  },
   { name: 'detail full', route: 'SessionDetail', who: 'dan', at: sample('clinic'), shows: 'Join waitlist' },
   {
     name: 'detail cancelled',

@@ -1,16 +1,21 @@
 import { whoTakesPart } from '#rules/agenda.js';
 import { formatShortDay, localDay } from '#rules/dates.js';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Text } from '../../components/Text';
 import { useClashes } from '../../services/agenda';
-import { timesOf } from '../../utils/words';
+import { dotted, timesOf } from '../../utils/words';
 
 const MOST_SHOWN = 3;
 
-function describe(clash) {
+function Clash({ clash }) {
   const { people, title, clubName, startsAt, timeZone } = clash;
-  const when = `${formatShortDay(localDay(startsAt, timeZone))}, ${timesOf(clash, timeZone)}`;
-  return `${whoTakesPart(people)}: ${title} at ${clubName}, ${when}`;
+  return (
+    <View>
+      <Text variant="label">{`${whoTakesPart(people)}: ${title} at ${clubName}`}</Text>
+      <Text>{dotted(formatShortDay(localDay(startsAt, timeZone)), timesOf(clash, timeZone))}</Text>
+    </View>
+  );
 }
 
 /** Says what else the family has on during a session, or with `everyWeek`, during the rest of its repeat too. */
@@ -22,7 +27,7 @@ export function ClashWarning({ sessionId, everyWeek }) {
   return (
     <Banner tone="waiting" title="This clashes with your other plans">
       {clashes.slice(0, MOST_SHOWN).map((clash) => (
-        <Text key={clash.sessionId}>{describe(clash)}</Text>
+        <Clash key={clash.sessionId} clash={clash} />
       ))}
       {clashes.length > MOST_SHOWN && <Text>And {clashes.length - MOST_SHOWN} more.</Text>}
       <Text variant="meta">You can still book. Only you see this.</Text>

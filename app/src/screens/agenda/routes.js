@@ -16,6 +16,6 @@ export default [
     title: 'Calendar feed',
     component: CalendarFeed,
     icon: 'calendar-sync-outline',
-    row: { says: 'See your bookings in your own calendar' },
+    row: { group: 'news', says: 'Your bookings, in your own calendar' },
   },
 ];

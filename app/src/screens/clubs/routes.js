@@ -27,7 +27,7 @@ export default [
     title: 'Clubs and roles',
     component: MyClubs,
     icon: 'hat-fedora',
-    row: { says: 'See your role in each club, or leave one' },
+    row: { group: 'family', says: 'See your role in each club, or leave one' },
   },
   {
     name: 'Permissions',

@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Initials } from '../../components/Initials';
-import { layout } from '../../components/layout';
 import { List } from '../../components/List';
-import { Pill } from '../../components/Pill';
+import { Pill, Pills } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -22,12 +20,12 @@ function DependantRow({ child, onPress }) {
       subtitle={ageAndBirthday(child)}
       onPress={onPress}
     >
-      <View style={layout.wrap}>
+      <Pills>
         {clubs.map((club) => (
           <Pill key={club.id} label={club.name} />
         ))}
         {clubs.length === 0 && <Pill tone="waiting" label="Not in a club yet" />}
-      </View>
+      </Pills>
     </Row>
   );
 }

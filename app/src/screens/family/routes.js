@@ -9,7 +9,7 @@ export default [
     title: 'Dependants',
     component: Dependants,
     icon: 'human-male-child',
-    row: { says: 'Your children, and the clubs they are in' },
+    row: { group: 'family', says: 'Your children, and the clubs they are in' },
   },
   {
     name: 'Dependant',

@@ -4,10 +4,10 @@ import { SessionPills } from '../../components/SessionPills';
 import { useAccount } from '../../context/AccountContext';
 import { SessionsSection } from './SessionsSection';
 
-const SHOWN = 4;
+const SHOWN = 3;
 
-/** The club's next sessions, apart from those that Home already shows as bookings or duties. */
-export function ComingUp({ sessions, bookings, now }) {
+/** The club's next sessions, apart from those that the family has booked or that I coach. */
+export function ComingUp({ sessions, now }) {
   const { user } = useAccount();
   if (sessions.length === 0) {
     return (
@@ -22,8 +22,7 @@ export function ComingUp({ sessions, bookings, now }) {
     );
   }
 
-  const bookedIds = bookings.map(({ sessionId }) => sessionId);
-  const others = sessions.filter(({ id, coachId }) => !bookedIds.includes(id) && coachId !== user.id);
+  const others = sessions.filter(({ familyStatus, coachId }) => !familyStatus && coachId !== user.id);
   if (others.length === 0) return null;
   return (
     <SessionsSection title={others.length < sessions.length ? 'Also coming up' : 'Coming up'} filters={{}}>

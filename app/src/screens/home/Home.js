@@ -5,9 +5,9 @@ import { useClub } from '../../context/ClubContext';
 import { useNextBookings } from '../../services/bookings';
 import { NEXT_SESSIONS, useSessions } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
+import { LatestAnnouncements } from '../chat/LatestAnnouncements';
 import { MoneyNotices } from '../money/MoneyNotices';
 import { UnpaidItems } from '../money/UnpaidItems';
-import { LatestAnnouncements } from '../chat/LatestAnnouncements';
 import { TodaysRegisters } from '../register/TodaysRegisters';
 import { RefusedBanner } from '../register/unsent';
 import { ComingUp } from './ComingUp';
@@ -44,7 +44,7 @@ export function Home() {
           <MoneyNotices now={now} />
           {sessions.length > 0 && <NextBookings bookings={bookings} now={now} />}
           <LatestAnnouncements now={now} />
-          <ComingUp sessions={sessions} bookings={bookings} now={now} />
+          <ComingUp sessions={sessions} now={now} />
         </Screen>
       )}
     </Loaded>

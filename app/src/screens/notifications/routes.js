@@ -8,6 +8,6 @@ export default [
     title: 'Notification Settings',
     component: NotificationSettings,
     icon: 'bell-outline',
-    row: { says: 'Choose what this device tells you about' },
+    row: { group: 'news', says: 'What this device tells you about' },
   },
 ];

@@ -14,6 +14,12 @@ import { DownloadRow } from './DownloadRow';
 export function Profile({ navigation }) {
   const { user, signOut } = useAccount();
   const rows = useMenu('row');
+  const rowsIn = (group) =>
+    rows
+      .filter((row) => row.group === group)
+      .map(({ name, label, says, icon, onPress }) => (
+        <Row key={name} icon={icon} title={label} subtitle={says} onPress={onPress} />
+      ));
   const opens = (name) => () => navigation.navigate(name);
   const avatar = (
     <View style={styles.ring}>
@@ -31,10 +37,11 @@ export function Profile({ navigation }) {
             subtitle="How your clubs see you"
             onPress={opens('EditName')}
           />
-          {rows.map(({ name, label, says, icon, onPress }) => (
-            <Row key={name} icon={icon} title={label} subtitle={says} onPress={onPress} />
-          ))}
+          {rowsIn('family')}
         </Card>
+      </Section>
+      <Section title="Keeping up">
+        <Card rows>{rowsIn('news')}</Card>
       </Section>
       <Section title="Signing in">
         <Card rows>

@@ -5,11 +5,11 @@ import { useKeptRegisters } from '../../services/registers';
 import { useNow } from '../../utils/useNow';
 import { KeptRegister } from './KeptRegister';
 
-export function TakeRegister({ sessionId }) {
+export function TakeRegister({ sessionId, quiet }) {
   const navigation = useNavigation();
   return (
     <Button
-      kind="gold"
+      kind={quiet ? 'secondary' : 'gold'}
       icon="clipboard-check-outline"
       label="Take Register"
       onPress={() => navigation.navigate('Register', { sessionId })}

@@ -1,10 +1,8 @@
 import { formatWhen } from '#rules/dates.js';
 import { hasEnded, isOpen } from '#rules/places.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Hero } from '../../components/Hero';
 import { IconButton } from '../../components/IconButton';
-import { layout } from '../../components/layout';
 import { List } from '../../components/List';
 import { Loaded } from '../../components/Loaded';
 import { MemberSearchSheet } from '../../components/MemberSearchSheet';
@@ -68,8 +66,8 @@ function AttendeeList({ session }) {
     };
   const when = formatWhen(session.startsAt, session.endsAt, timeZone);
   const actionsFor = (booking) => (
-    <View style={layout.wrap}>
-      <RecordButton session={session} booking={booking} />{' '}
+    <>
+      <RecordButton session={session} booking={booking} />
       <IconButton
         needsNetwork
         icon="close"
@@ -77,7 +75,7 @@ function AttendeeList({ session }) {
         label={`Cancel booking for ${booking.name}`}
         onPress={() => askToCancel(booking)}
       />
-    </View>
+    </>
   );
 
   return (

@@ -5,13 +5,13 @@ import { Screen } from '../../components/Screen';
 import { useClub } from '../../context/ClubContext';
 import { useSession } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
-import { ClashWarning } from '../agenda/ClashWarning';
 import { OpenThread } from '../chat/OpenThread';
-import { RegisterCard, TakeRegister } from '../register/TakeRegister';
+import { RegisterCard } from '../register/TakeRegister';
 import { AttendeeChoice } from './detail/AttendeeChoice';
 import { BookBar } from './detail/BookBar';
 import { Confirmation } from './detail/Confirmation';
 import { FamilyBookings } from './detail/FamilyBookings';
+import { OnTheDay } from './detail/OnTheDay';
 import { OrganiserTools } from './detail/OrganiserTools';
 import { SessionFacts } from './detail/SessionFacts';
 import { SessionHero } from './detail/SessionHero';
@@ -32,6 +32,7 @@ function useHeader(navigation, { id, kind, status, can }) {
 function SessionPage({ navigation, session, onRefresh }) {
   const now = useNow();
   const draft = useBookingDraft(session, now);
+  const choice = <AttendeeChoice session={session} draft={draft} />;
   useHeader(navigation, session);
 
   return (
@@ -41,14 +42,12 @@ function SessionPage({ navigation, session, onRefresh }) {
       onRefresh={onRefresh}
     >
       <SessionNotice session={session} now={now} />
-      {session.can.includes('register.take') && session.status !== 'cancelled' && (
-        <TakeRegister sessionId={session.id} />
-      )}
+      <OnTheDay session={session} now={now} />
       <FamilyBookings session={session} now={now} />
-      {draft.candidates.length > 0 && <ClashWarning sessionId={session.id} everyWeek={draft.everyWeek} />}
-      <AttendeeChoice session={session} draft={draft} />
+      {draft.isExpected && choice}
       <SessionFacts session={session} now={now} />
       <OpenThread session={session} />
+      {!draft.isExpected && choice}
       <OrganiserTools session={session} now={now} />
       {draft.made && <Confirmation session={session} bookings={draft.made} onClose={draft.dismiss} />}
     </Screen>

@@ -8,10 +8,12 @@ import { useForm } from '../../components/form/useForm';
 import { useAccount } from '../../context/AccountContext';
 import { space } from '../../theme';
 import { Doorway, Otherwise } from './Doorway';
-import { WaitingLink } from './WaitingLink';
+import { useLinkNotice, WaitingLink } from './WaitingLink';
 
 export function Welcome({ navigation }) {
   const { signIn, expired } = useAccount();
+  // Most who come by a link are new, so Register has to stay in sight below its notice.
+  const byLink = Boolean(useLinkNotice());
   const form = useForm({
     schema: signInDetails,
     defaults: { email: '', password: '' },
@@ -20,7 +22,7 @@ export function Welcome({ navigation }) {
   });
 
   return (
-    <Doorway compact={false} title="Welcome" intro="All your clubs are behind this one door.">
+    <Doorway compact={byLink} title="Welcome" intro="All your clubs are behind this one door.">
       {expired && <Banner message="You've been signed out on this device. Sign in again to carry on." />}
       <WaitingLink />
       <Form form={form}>

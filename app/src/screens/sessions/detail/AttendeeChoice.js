@@ -5,6 +5,7 @@ import { Section } from '../../../components/Section';
 import { SwitchRow, TickRow } from '../../../components/Toggle';
 import { useAccount } from '../../../context/AccountContext';
 import { counted } from '../../../utils/words';
+import { ClashWarning } from '../../agenda/ClashWarning';
 
 function Candidate({ person, draft, alone }) {
   const { user } = useAccount();
@@ -23,13 +24,20 @@ function Candidate({ person, draft, alone }) {
   );
 }
 
-export function AttendeeChoice({ session: { family, laterRepeats }, draft }) {
+function titleOf({ isExpected, candidates }, family) {
+  if (isExpected) return 'Who is coming?';
+  return candidates.length < family.length ? 'Anyone else?' : 'Need a place too?';
+}
+
+export function AttendeeChoice({ session: { id, family, laterRepeats }, draft }) {
   if (draft.candidates.length === 0) return null;
+  const alone = draft.isExpected && family.length === 1;
   return (
-    <Section title={draft.candidates.length === family.length ? 'Who is coming?' : 'Anyone else?'}>
+    <Section title={titleOf(draft, family)}>
+      <ClashWarning sessionId={id} everyWeek={draft.everyWeek} />
       <Card rows>
         {draft.candidates.map((person) => (
-          <Candidate key={person.personRef} person={person} draft={draft} alone={family.length === 1} />
+          <Candidate key={person.personRef} person={person} draft={draft} alone={alone} />
         ))}
         {draft.canRepeat && draft.isOffered && (
           <SwitchRow

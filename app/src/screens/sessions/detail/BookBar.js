@@ -1,17 +1,24 @@
+import { formatMoney } from '#rules/money.js';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { useClub } from '../../../context/ClubContext';
 import { useOnline } from '../../../utils/online';
 import { counted, namesOf } from '../../../utils/words';
 
-function noteOn({ placesLeft }, chosen, online) {
-  if (!online) return "You can book when you're back online.";
+function noteOn({ placesLeft, price }, chosen, currency) {
   if (placesLeft === 0) return "It's full. We'll tell you if a place comes free.";
-  if (chosen.length <= placesLeft) return null;
-  return `With ${counted(placesLeft, 'place')} left, ${namesOf(chosen.slice(placesLeft))} will join the waitlist.`;
+  if (chosen.length > placesLeft) {
+    return `With ${counted(placesLeft, 'place')} left, ${namesOf(chosen.slice(placesLeft))} will join the waitlist.`;
+  }
+  if (price === 0 || chosen.length === 0) return null;
+  return `${formatMoney(price * chosen.length, currency)} for ${counted(chosen.length, 'place')}. You choose how to pay next.`;
 }
 
 export function BookBar({ session, draft }) {
-  const note = noteOn(session, draft.chosen, useOnline());
+  const { currency } = useClub();
+  const note = useOnline()
+    ? noteOn(session, draft.chosen, currency)
+    : "You can book when you're back online.";
   return (
     <>
       {draft.problem && (

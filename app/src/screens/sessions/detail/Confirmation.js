@@ -1,12 +1,15 @@
 import { formatShortDay, localDay } from '#rules/dates.js';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/Sheet';
 import { usePushOffer } from '../../../components/usePushOffer';
 import { useClub } from '../../../context/ClubContext';
 import { purchaseFor } from '../../../services/payments';
+import { colours } from '../../../theme';
 import { counted, dotted, timesOf } from '../../../utils/words';
 import { BookingRow } from '../BookingRow';
 
@@ -59,9 +62,11 @@ export function Confirmation({ session, bookings, onClose }) {
   return (
     <Sheet visible title={title} onClose={close} footer={<Button label="Done" onPress={close} />}>
       <EmptyState compact icon={icon} title={session.title} message={`${when}\n${session.venue}`} />
-      {here.map((booking) => (
-        <BookingRow bare key={booking.id} booking={booking} />
-      ))}
+      <Card rows style={styles.people}>
+        {here.map((booking) => (
+          <BookingRow key={booking.id} booking={booking} />
+        ))}
+      </Card>
       <LaterWeeks bookings={bookings.filter((booking) => !here.includes(booking))} />
       {next && (
         <Banner
@@ -72,3 +77,7 @@ export function Confirmation({ session, bookings, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  people: { borderWidth: 1, borderColor: colours.divider },
+});

@@ -7,7 +7,7 @@ import { useConfirm } from '../../../components/useConfirm';
 import { useSnackbar } from '../../../components/useSnackbar';
 import { useClub } from '../../../context/ClubContext';
 import { useCancelRest, useEditSession } from '../../../services/sessions';
-import { counted, takeUp } from '../../../utils/words';
+import { counted } from '../../../utils/words';
 
 const FINAL = { tone: 'bad', chevron: false, needsNetwork: true };
 
@@ -41,18 +41,9 @@ export function OrganiserTools({ session, now }) {
   const club = useClub();
   const cancel = useCancelling(session);
   const { id, kind, can, status, laterRepeats } = session;
-  const open = (screen) => () => navigation.navigate(screen, { sessionId: id });
-  const goesAhead = status !== 'cancelled';
-  const mayCancel = goesAhead && can.includes('session.edit') && !hasEnded(session, now);
+  const mayCancel = status !== 'cancelled' && can.includes('session.edit') && !hasEnded(session, now);
 
   const tools = [
-    goesAhead &&
-      can.includes('register.take') && {
-        icon: 'account-multiple-check-outline',
-        title: 'Who is booked',
-        subtitle: takeUp(session),
-        onPress: open('Attendees'),
-      },
     club.can.includes('payment.manage') &&
       session.price > 0 && {
         icon: 'cash-check',
@@ -62,7 +53,7 @@ export function OrganiserTools({ session, now }) {
     club.can.includes('session.create') && {
       icon: 'content-copy',
       title: `Copy this ${kind}`,
-      onPress: open('CopySession'),
+      onPress: () => navigation.navigate('CopySession', { sessionId: id }),
     },
     mayCancel && {
       ...FINAL,

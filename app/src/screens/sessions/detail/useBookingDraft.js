@@ -1,6 +1,7 @@
 import { isOpen } from '#rules/places.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useAccount } from '../../../context/AccountContext';
 import { useBook } from '../../../services/bookings';
 import { purchaseFor } from '../../../services/payments';
 
@@ -10,19 +11,28 @@ function obviousChoice(family) {
   return takingPart.length === 1 ? [takingPart[0].personRef] : [];
 }
 
+/** A guardian who only brings children comes after them. */
+const stillToBook = (family) =>
+  family.filter(({ booking }) => !booking).sort((a, b) => a.guardianOnly - b.guardianOnly);
+
 /**
  * The booking that is being put together on Session Detail: the `candidates` who could be booked, those
  * `chosen`, and, once `book` has succeeded, the bookings it `made`. A held place leads to Checkout instead.
  */
 export function useBookingDraft(session, now) {
   const navigation = useNavigation();
+  const { user } = useAccount();
   const { mutateAsync } = useBook(session.id);
-  const [ticked, setTicked] = useState(() => obviousChoice(session.family));
+  const coaches = session.coachId === user.id;
+  const presumed = coaches ? [] : obviousChoice(session.family);
+  const [ticked, setTicked] = useState(presumed);
   const [everyWeek, setEveryWeek] = useState(false);
   const [problem, setProblem] = useState(null);
   const [made, setMade] = useState(null);
 
-  const candidates = isOpen(session, now) ? session.family.filter(({ booking }) => !booking) : [];
+  const candidates = isOpen(session, now) ? stillToBook(session.family) : [];
+  // Neither the session's coach nor a family that has a booking came here to book.
+  const isExpected = !coaches && candidates.length === session.family.length;
   // In the order they were ticked, which decides who gets the last place.
   const chosen = ticked.flatMap((id) => candidates.filter(({ personRef }) => personRef === id));
   const canRepeat = session.price === 0 && session.laterRepeats > 0;
@@ -37,7 +47,7 @@ export function useBookingDraft(session, now) {
     if (chosen.length === 0) return setProblem('Tick who the booking is for');
     const personRefs = chosen.map(({ personRef }) => personRef);
     const { items } = await mutateAsync({ personRefs, restOfRepeat: canRepeat && everyWeek });
-    setTicked(obviousChoice(session.family));
+    setTicked(presumed);
     setEveryWeek(false);
     const held = items.find(({ status }) => status === 'pending_payment');
     if (held) navigation.navigate('Checkout', purchaseFor(held));
@@ -55,7 +65,7 @@ export function useBookingDraft(session, now) {
     book,
     made,
     dismiss: () => setMade(null),
-    // Once one of the family is booked, Book stays out of the way until another is ticked.
-    isOffered: chosen.length > 0 || candidates.length === session.family.length,
+    isExpected,
+    isOffered: isExpected || chosen.length > 0,
   };
 }
