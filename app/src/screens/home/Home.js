@@ -37,11 +37,11 @@ export function Home() {
       {(bookings, sessions) => (
         <Screen hero={<Greeting now={now} />} onRefresh={() => caches.refetch({ clubId: id })}>
           <RefusedBanner />
+          <MoneyNotices now={now} />
           {registers}
           {can.includes('club.manage') && <FirstSteps />}
-          {can.includes('register.take') && <NextDuties now={now} />}
           <UnpaidItems />
-          <MoneyNotices now={now} />
+          {can.includes('register.take') && <NextDuties now={now} />}
           {sessions.length > 0 && <NextBookings bookings={bookings} now={now} />}
           <LatestAnnouncements now={now} />
           <ComingUp sessions={sessions} now={now} />
