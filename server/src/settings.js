@@ -44,8 +44,13 @@ export const SETTINGS = {
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
-  MAIL_FROM: z.string().optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp or smtps address, with a host' })
+    .optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(/[^\s<@]@[^\s>@]/, 'must hold an address, as Name <name@example.org>')
+    .optional(),
   PLATFORM_FEE_FLAT: fees.default({}).transform((byCurrency) => ({ any: 0, ...byCurrency })),
   CLUB_STARTERS: list
     .refine((parts) => parts.every((part) => email.safeParse(part).success), 'must list e-mail addresses')

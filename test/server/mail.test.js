@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, describe, test } from 'node:test';
+import openMail, { serverAt } from '../../server/src/adapters/mail.js';
 import { loadNotices } from '../../server/src/services/delivery/notices.js';
 import { notify } from '../../server/src/services/notify.js';
 import { arrivals } from '../support/arrivals.js';
 import { allContents } from '../support/catalogue.js';
+import { startMailbox } from '../support/mailbox.js';
 import { addPhone, bookedMember } from '../support/notifications.js';
 import { enrol, newAddress, signInAgain, signUp, startClub } from '../support/people.js';
 import { startServer } from '../support/server.js';
@@ -138,6 +140,19 @@ describe('a code', () => {
     const rows = await server.sql`select data, due_at from outbox where user_id = ${id}`;
     assert.deepEqual(rows, [{ data: {}, due_at: null }]);
   });
+});
+
+test("a mail server's own certificate is accepted on this machine, and nowhere else", async (t) => {
+  const local = await startMailbox({ offersTls: true });
+  const mail = openMail({ smtpUrl: local.url, publicUrl: server.url });
+  t.after(() => Promise.all([mail.close(), local.stop()]));
+  const letter = { id: 'one', address: newAddress(), subject: 'Hello', text: 'Hello' };
+  assert.equal(await mail.send(letter, t.signal), undefined);
+  assert.equal(local.sentTo(letter.address).length, 1);
+
+  for (const host of ['mail.example.org', '127.0.0.1.example.org', 'localhost@example.org']) {
+    assert.equal(serverAt(`smtp://${host}`).tls, undefined);
+  }
 });
 
 describe('failures', () => {

@@ -35,6 +35,8 @@ test('a bad setting is named in one line that does not repeat its value', () => 
     ['PUBLIC_URL', 'https://example.org/hall'],
     ['DATABASE_URL', 'mysql://root:secret@localhost/clubs'],
     ['SMTP_URL', 'user:secret@localhost'],
+    ['SMTP_URL', 'smtp://'],
+    ['MAIL_FROM', 'Village Hall'],
     ['PLATFORM_FEE_FLAT', '0.35'],
     ['CLUB_STARTERS', 'nobody'],
     ['LOG_LEVEL', 'loud'],

@@ -6,13 +6,13 @@ import { arrivals } from './arrivals.js';
 const CODE = /\b\d{6}\b/;
 
 /** A real SMTP server on loopback. Each mail is as mailparser reads it, with its `recipients`. */
-export async function startMailbox() {
+export async function startMailbox({ offersTls } = {}) {
   const mails = arrivals();
   let down = false;
   const gates = new Map();
 
   const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: offersTls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
     onMailFrom: (address, session, done) =>

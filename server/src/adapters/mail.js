@@ -9,16 +9,24 @@ const withoutAddresses = (text) => text.replace(/\S+@\S+/g, '[address]').replace
 // A refused login or sender is the operator's to put right, and the mail can wait for that.
 const isForGood = ({ responseCode, command }) => responseCode >= 500 && ['RCPT TO', 'DATA'].includes(command);
 
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
+
+// A mail server on this machine usually offers a certificate that it signed itself, and nobody can stand between.
+export const serverAt = (url) => ({
+  url,
+  ...(LOOPBACK.test(new URL(url).hostname) && { tls: { rejectUnauthorized: false } }),
+});
+
 /** Connects and logs in, or throws. */
 export const verifyMailServer = ({ smtpUrl }) =>
-  createTransport({ url: smtpUrl, connectionTimeout: CHECK_MS, socketTimeout: CHECK_MS }).verify();
+  createTransport({ ...serverAt(smtpUrl), connectionTimeout: CHECK_MS, socketTimeout: CHECK_MS }).verify();
 
 export default function openMail({ smtpUrl, mailFrom, publicUrl }) {
   const { hostname } = new URL(publicUrl);
   const from = mailFrom ?? { name: 'Hatstand', address: `hatstand@${hostname}` };
   const openPool = () =>
     createTransport(
-      { url: smtpUrl, pool: true, maxConnections: CONNECTIONS, idleTimeout: 30_000 },
+      { ...serverAt(smtpUrl), pool: true, maxConnections: CONNECTIONS, idleTimeout: 30_000 },
       { from, headers: { 'Auto-Submitted': 'auto-generated' } },
     );
   // Codes have connections of their own, which no other mail can fill.
