@@ -6,7 +6,7 @@ import { putDependantIn } from '../services/joining.js';
 import { takeDependantOut } from '../services/leaving.js';
 import { child } from './replies/members.js';
 
-const dependant = child.extend({ id: out.id });
+const dependant = child.extend({ id: out.id, guardianId: out.id });
 
 const ownDependant = (call, { params }) => findOwnDependant(call, params.id);
 

@@ -10,7 +10,7 @@ import { withNetwork } from '../http/network.js';
 import { clearRefreshCookie } from '../http/refreshCookie.js';
 import { finishMove, startMove } from '../services/accounts/addresses.js';
 import { replaceOwnPassword } from '../services/accounts/passwords.js';
-import { closeAccount, personalDataFile, rename } from '../services/accounts/profile.js';
+import { closeAccount, describeUser, personalDataFile, rename } from '../services/accounts/profile.js';
 import { pageOfSignIns } from '../repositories/signIns.js';
 import { signOutDevice } from '../services/accounts/signIns.js';
 import { signIn, user } from './replies/accounts.js';
@@ -21,7 +21,7 @@ export default [
     summary: 'Read who is signed in',
     scope: 'unverified',
     reply: user,
-    handle: (call) => call.user,
+    handle: describeUser,
   },
   {
     route: 'PATCH /me',

@@ -2,7 +2,15 @@ import { eq } from 'drizzle-orm';
 import { credentials } from '../db/schema/accounts.js';
 import { people, users } from '../db/schema/people.js';
 
-const USER = { id: users.id, name: people.name, email: users.email, verified: users.verified };
+// Hatstand is its own account service, so the id that signs a user in is their own.
+const USER = {
+  id: users.id,
+  authId: credentials.userId,
+  name: people.name,
+  email: users.email,
+  verified: users.verified,
+  createdAt: users.createdAt,
+};
 
 const named = ({ id, email }) => (id ? eq(users.id, id) : eq(users.email, email));
 
@@ -17,17 +25,20 @@ export async function findAccount({ db }, which) {
   return account;
 }
 
+export const findUser = async (call, id) => (await findAccount(call, { id }))?.user;
+
 /** Waits for any other change to the account, then reads it in a second statement, to see that change whole. */
 export async function lockAccount(call, which) {
   const [user] = await call.db.select({ id: users.id }).from(users).where(named(which)).for('no key update');
   return user && findAccount(call, user);
 }
 
-export async function addAccount({ db, now }, { name, email, passwordHash }) {
+export async function addAccount(call, { name, email, passwordHash }) {
+  const { db, now } = call;
   const [{ id }] = await db.insert(people).values({ name }).returning({ id: people.id });
   await db.insert(users).values({ id, email, createdAt: now });
   await db.insert(credentials).values({ userId: id, passwordHash });
-  return { id, name, email, verified: false };
+  return findUser(call, id);
 }
 
 export async function setVerifiedAddress({ db }, userId, email) {

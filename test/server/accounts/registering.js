@@ -12,7 +12,10 @@ export default function registering(server) {
   test('a new account is signed in, and can do more once the mailed code verifies it', async () => {
     const { token, user } = await register({ name: '  Jo Patel ' });
     const jo = clientFor(server, { token });
-    assert.deepEqual(user, { id: user.id, name: 'Jo Patel', email: user.email, verified: false });
+    const { id, email, createdAt } = user;
+    assert.deepEqual(user, { id, authId: id, name: 'Jo Patel', email, verified: false, createdAt });
+    assert.ok(Date.parse(createdAt) <= server.clock());
+    assert.deepEqual(await jo.get('/me'), user);
     await assert.rejects(jo.get('/clubs'), { status: 403, code: 'unverified' });
 
     const code = await server.mailbox.nextCode(user.email);

@@ -18,7 +18,9 @@ export default (server) => {
   test("an edit reaches the club's list and its search", async () => {
     const { club, parent, child } = await bookedChild();
     await parent.patch(`/dependants/${child.id}`, { name: 'Wren Taylor' });
-    assert.deepEqual(await parent.list('/dependants'), [{ ...child, name: 'Wren Taylor' }]);
+    assert.deepEqual(await parent.list('/dependants'), [
+      { ...child, guardianId: parent.id, name: 'Wren Taylor' },
+    ]);
     assert.equal((await club.founder.list('/members?search=wren'))[0].personRef, child.id);
   });
 

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { out } from '#rules/schemas/common.js';
 
-export const user = z.object({ id: out.id, name: out.text, email: out.text, verified: out.flag });
+export const user = z.object({
+  id: out.id,
+  authId: out.text,
+  name: out.text,
+  email: out.text,
+  verified: out.flag,
+  createdAt: out.instant,
+});
 
 export const grant = z.object({ token: out.text, refreshToken: out.text.optional(), user });
 

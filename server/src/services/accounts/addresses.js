@@ -1,6 +1,6 @@
 import { violates } from '../../db/errors.js';
 import { conflict, invalid } from '../../refusals.js';
-import { eraseAccount, lockAccount, setVerifiedAddress } from '../../repositories/accounts.js';
+import { eraseAccount, findUser, lockAccount, setVerifiedAddress } from '../../repositories/accounts.js';
 import { deleteCodesOf } from '../../repositories/codes.js';
 import { deleteMailTo } from '../../repositories/outbox.js';
 import { refreshPickers } from '../pickers.js';
@@ -51,6 +51,6 @@ export function finishMove(steps, { code, network }) {
     await notify(call, { kind: 'account.moved', userIds: [user.id], email: user.email });
     // Invitations belong to an address.
     await refreshPickers(call, [user.id]);
-    return { ...user, email };
+    return findUser(call, user.id);
   });
 }

@@ -1,6 +1,7 @@
 import { invalid, Refusal } from '../../refusals.js';
 import {
   findAccount,
+  findUser,
   lockAccount,
   setPasswordHash,
   setVerifiedAddress,
@@ -111,7 +112,6 @@ export async function resetByCode(steps, { email, code, password, deviceName, ne
       passwordsFromStrangers(email),
       passwordsForAddressFromNetwork(email, network),
     ]);
-    const { user } = await findAccount(call, { id: userId });
-    return startSignIn(call, user, { deviceName, network });
+    return startSignIn(call, await findUser(call, userId), { deviceName, network });
   });
 }

@@ -1,4 +1,5 @@
-import { eraseAccount, setName } from '../../repositories/accounts.js';
+import { notSignedIn } from '../../refusals.js';
+import { eraseAccount, findUser, setName } from '../../repositories/accounts.js';
 import { blankMentionsOf } from '../../repositories/acrossClubs/mentions.js';
 import { readPersonalData } from '../../repositories/acrossClubs/personalData.js';
 import { deleteMailTo } from '../../repositories/outbox.js';
@@ -6,9 +7,15 @@ import { leaveEveryClub } from '../leaving.js';
 import { demandPassword } from './passwords.js';
 import { endSignIns } from './signIns.js';
 
+export async function describeUser(call) {
+  const user = await findUser(call, call.user.id);
+  if (!user) throw notSignedIn();
+  return user;
+}
+
 export async function rename(call, { name }) {
   await setName(call, call.user.id, name);
-  return { ...call.user, name };
+  return describeUser(call);
 }
 
 export async function personalDataFile(call) {

@@ -1,5 +1,5 @@
 import { Refusal } from '../../refusals.js';
-import { addAccount, setVerifiedAddress } from '../../repositories/accounts.js';
+import { addAccount, findUser, setVerifiedAddress } from '../../repositories/accounts.js';
 import { spend } from '../rateLimits.js';
 import { claimAddress } from './addresses.js';
 import { allowMailTo, mailCode, redeemCode } from './codes.js';
@@ -35,7 +35,7 @@ export function verifyAddress(steps, { code, network }) {
   const attempt = { purpose: 'verify', address: steps.user.email, code, network };
   return redeemCode(steps, attempt, async (call) => {
     await setVerifiedAddress(call, call.user.id, call.user.email);
-    const user = { ...call.user, verified: true };
+    const user = await findUser(call, call.user.id);
     await rememberNetwork(call, user, network);
     return user;
   });

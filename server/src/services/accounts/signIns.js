@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto';
 import { id } from '#rules/schemas/common.js';
 import { earlier, later } from '../../moments.js';
 import { notFound, notSignedIn } from '../../refusals.js';
-import { findAccount } from '../../repositories/accounts.js';
+import { findUser } from '../../repositories/accounts.js';
 import { addSignIn, deleteSignIns, touchSignIn } from '../../repositories/signIns.js';
 import {
   addTokens,
@@ -75,7 +75,7 @@ async function rotate(call, refreshToken, network) {
     if (!held.endsAt) await endRefreshTokensAt(call, signIn.id, later(call.now, GRACE));
     await keepRefreshTokenInUse(call, held.hash);
   }
-  const { user } = await findAccount(call, { id: signIn.userId });
+  const user = await findUser(call, signIn.userId);
   await rememberNetwork(call, user, network);
   return { ...(await issueTokens(call, signIn)), user };
 }
