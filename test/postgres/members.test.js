@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { sql } from 'drizzle-orm';
+import { eventually } from '../support/eventually.js';
 import {
   addDependant,
   addSession,
@@ -29,6 +31,25 @@ async function inEachRound(race) {
 }
 
 const statusesOf = async (...calls) => (await Promise.all(calls)).map(({ status }) => status).sort();
+
+/** Makes each call once those before it wait for a lock, and then commits `hold`. Gives their statuses. */
+async function queuedBehind(hold, ...calls) {
+  const replies = [];
+  await server.transaction(async ({ db }) => {
+    await db.execute(hold);
+    for (const call of calls) {
+      replies.push(call());
+      await eventually(async () => {
+        const waiting = await server.sql`
+          select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+        assert.ok(waiting.length >= replies.length);
+      });
+    }
+  });
+  return (await Promise.all(replies)).map(({ status }) => status);
+}
+
+const lockOn = (club) => sql`select from clubs where id = ${club.id} for no key update`;
 
 test('R4: when the only two committee members demote each other at once, one succeeds', () =>
   inEachRound(async (one, other) => {
@@ -89,3 +110,33 @@ test('a child who is renamed as they are put in a club is found by the new name'
     ]);
     assert.equal((await one.list('/members?search=wren')).length, 1);
   }));
+
+test('an account that is being deleted can start no club and add no child', async () => {
+  const club = await startClub(founder);
+  const { send, password } = await enrol(club);
+  const statuses = await queuedBehind(
+    lockOn(club),
+    () => send('DELETE', '/me', { password }),
+    () => send('POST', '/clubs', { name: 'Hall', kind: 'hall', currency: 'GBP', timeZone: 'UTC' }),
+    () => send('POST', '/dependants', { name: 'Wren', dateOfBirth: '2019-01-01' }),
+  );
+  assert.deepEqual(statuses, [204, 404, 401]);
+});
+
+test('a child who is removed during an edit is not found', async () => {
+  const { id } = await addDependant(person);
+  const edit = () => person.send('PATCH', `/dependants/${id}`, { name: 'Wren' });
+  assert.deepEqual(await queuedBehind(sql`delete from people where id = ${id}`, edit), [404]);
+});
+
+test('someone who renews the join code as they are removed is not given the new one', async () => {
+  const club = await startClub(founder);
+  const treasurer = await enrol(club, 'committee', { person });
+  const { id } = await memberRow(club, treasurer);
+  const statuses = await queuedBehind(
+    lockOn(club),
+    () => club.founder.send('DELETE', `/members/${id}`),
+    () => treasurer.send('POST', '/club/join-code'),
+  );
+  assert.deepEqual(statuses, [204, 403]);
+});

@@ -14,7 +14,7 @@ export async function connectDatabase({ databaseUrl, dataDir, mustExist, log }) 
 
   /**
    * Gives `work` a Drizzle handle that dies with the transaction. `work` runs again if it loses a
-   * deadlock, so it must touch nothing but the database. With `snapshot`, every statement sees one moment.
+   * race, so it must touch nothing but the database. With `snapshot`, every statement sees one moment.
    */
   async function transaction(work, options = {}) {
     for (let attempt = 1; ; attempt += 1) {

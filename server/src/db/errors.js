@@ -3,6 +3,7 @@ import { DatabaseError } from 'pg';
 
 const SERIALISATION_FAILURE = '40001';
 const DEADLOCK = '40P01';
+const FOREIGN_KEY_VIOLATION = '23503';
 const INSUFFICIENT_PRIVILEGE = '42501';
 // PostgreSQL quotes the offending value in the message of every error of this class.
 const DATA_EXCEPTION_CLASS = '22';
@@ -44,10 +45,14 @@ export function isUnavailable(error) {
   return error instanceof DatabaseUnavailable;
 }
 
-/** PostgreSQL gave this transaction up so that another could finish; running it again is safe. */
+/**
+ * PostgreSQL gave this transaction up so that another could finish, or another deleted a row that this one
+ * had read, such as its caller's account. Running it again is safe, and sees how things now stand.
+ */
 export function lostARace(error) {
   const cause = driverError(error);
-  return cause instanceof DatabaseError && [SERIALISATION_FAILURE, DEADLOCK].includes(cause.code);
+  const races = [SERIALISATION_FAILURE, DEADLOCK, FOREIGN_KEY_VIOLATION];
+  return cause instanceof DatabaseError && races.includes(cause.code);
 }
 
 /** What may be logged of any error. Drizzle's carry the query's values, and PostgreSQL's whole rows. */

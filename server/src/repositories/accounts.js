@@ -53,6 +53,11 @@ export async function setPasswordHash({ db }, userId, passwordHash) {
   await db.update(credentials).set({ passwordHash }).where(eq(credentials.userId, userId));
 }
 
+/** For a person about to be deleted. Until this transaction ends, no other can put them in a club. */
+export async function lockPerson({ db }, personRef) {
+  await db.select({ id: people.id }).from(people).where(eq(people.id, personRef)).for('update');
+}
+
 /** Foreign keys delete or blank every other row that names the user or their dependants. */
 export async function eraseAccount({ db }, userId) {
   await db.delete(people).where(eq(people.id, userId));

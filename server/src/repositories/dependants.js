@@ -15,7 +15,9 @@ export function insertDependants({ db, user }, children) {
     .returning();
 }
 
-export async function saveDependant({ db, user }, id, { name, dateOfBirth }) {
+/** Whatever is left out stays as it is. */
+export async function saveDependant({ db, user }, id, changes) {
+  const { name = people.name, dateOfBirth = people.dateOfBirth } = changes;
   const [dependant] = await db.update(people).set({ name, dateOfBirth }).where(mine(user, id)).returning();
   return dependant;
 }

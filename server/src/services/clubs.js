@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { clubActions, may } from '#rules/permissions.js';
 import { conflict, Refusal } from '../refusals.js';
 import { pageOfMyClubs } from '../repositories/acrossClubs/picker.js';
-import { currentClub, insertClub, lockClub, saveClub } from '../repositories/clubs.js';
+import { currentClub, insertClub, saveClub } from '../repositories/clubs.js';
 import { activateMembers } from '../repositories/members.js';
 import { hasPriceAboveZero } from '../repositories/prices.js';
 import { addAnnouncementsThread } from '../repositories/threads.js';
@@ -12,6 +12,7 @@ import { unusedJoinCode } from './joinCodes.js';
 import { tellClub } from './live.js';
 import { paymentMethods } from './money/methods.js';
 import { refreshPickers } from './pickers.js';
+import { takeTurn } from './seats.js';
 
 const CURRENCY_FIXED = 'The currency cannot change now that the club has set a price';
 
@@ -74,7 +75,7 @@ function entriesFor({ joinByCode, ...settings }) {
 }
 
 export async function changeClub(call, wanted) {
-  const club = await lockClub(call);
+  const club = await takeTurn(call, 'club.manage');
   const changes = Object.fromEntries(
     Object.entries(wanted).filter(([field, value]) => value !== club[field]),
   );
@@ -90,6 +91,7 @@ export async function changeClub(call, wanted) {
 }
 
 export async function renewJoinCode(call) {
+  await takeTurn(call, 'club.manage');
   await saveClub(call, { joinCode: await unusedJoinCode(call) });
   await writeToLog(call, { kind: 'code.renewed' });
   await tellClub(call, ['club'], 'club.manage');

@@ -1,12 +1,10 @@
 import { localDay } from '#rules/dates.js';
 import { LIMITS } from '#rules/limits.js';
 import { isSameChild } from '#rules/sameChild.js';
-import { conflict, invalid } from '../refusals.js';
-import { listClubIdsOf } from '../repositories/acrossClubs/joining.js';
+import { conflict, invalid, notFound } from '../refusals.js';
 import { deleteDependant, insertDependants, saveDependant } from '../repositories/dependants.js';
 import { listFamily } from '../repositories/family.js';
-import { inClub } from '../repositories/walls.js';
-import { takeDependantOut } from './leaving.js';
+import { takeOutOfEveryClub } from './leaving.js';
 import { tellUsers } from './live.js';
 
 // A dependant belongs to no one club, so "today" is the latest that it is anywhere.
@@ -48,16 +46,16 @@ export async function matchOrAddDependants(call, children) {
   return [...matches.filter(Boolean), ...added].map(({ id }) => id);
 }
 
-export async function editDependant(call, dependant, changes) {
+export async function editDependant(call, { id }, changes) {
   demandBorn(call, changes);
+  const dependant = await saveDependant(call, id, changes);
+  if (!dependant) throw notFound();
   await refreshFamily(call);
-  return saveDependant(call, dependant.id, { ...dependant, ...changes });
+  return dependant;
 }
 
 export async function removeDependant(account, { id }) {
-  for (const clubId of await listClubIdsOf(account, id)) {
-    await inClub(account, clubId, (call) => takeDependantOut(call, id));
-  }
+  await takeOutOfEveryClub(account, id);
   await deleteDependant(account, id);
   await refreshFamily(account);
 }

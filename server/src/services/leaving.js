@@ -1,3 +1,4 @@
+import { lockPerson } from '../repositories/accounts.js';
 import { deleteInvitationsTo, listClubIdsOf } from '../repositories/acrossClubs/joining.js';
 import { saveClub } from '../repositories/clubs.js';
 import { withdrawAllInvitations, withdrawInvitationTo } from '../repositories/invitations.js';
@@ -68,11 +69,18 @@ export async function removeFromClub(call, club, member) {
   await notify(call, { kind: 'member.removed', userIds: [guardianId ?? personRef], data: { personRef } });
 }
 
+async function inEachClubOf(account, personRef, work) {
+  await lockPerson(account, personRef);
+  for (const clubId of await listClubIdsOf(account, personRef)) await inClub(account, clubId, work);
+}
+
+/** For a dependant about to be deleted. */
+export const takeOutOfEveryClub = (account, dependantId) =>
+  inEachClubOf(account, dependantId, (call) => takeDependantOut(call, dependantId));
+
 /** For an account about to be deleted. It refuses if that would leave a club's adults with no committee. */
 export async function leaveEveryClub(account) {
-  for (const clubId of await listClubIdsOf(account, account.user.id)) {
-    await inClub(account, clubId, leaveClub);
-  }
+  await inEachClubOf(account, account.user.id, leaveClub);
   // An address that was never verified may be someone else's, and so may its invitations.
   if (account.user.verified) await deleteInvitationsTo(account, account.user.email);
 }
