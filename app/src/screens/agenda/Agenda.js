@@ -1,31 +1,36 @@
 import { dayHeading, localDay } from '#rules/dates.js';
-import { Card } from '../../components/Card';
+import { useLayoutEffect } from 'react';
+import { Button } from '../../components/Button';
 import { List } from '../../components/List';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useAgenda } from '../../services/agenda';
 import { useNow } from '../../utils/useNow';
 import { AgendaCard } from './AgendaCard';
 
-export function Agenda({ navigation }) {
-  const now = useNow();
-  const feedRow = (
-    <Card rows>
-      <Row
-        icon="calendar-sync-outline"
-        tone="gold"
-        title="Add to my calendar"
-        subtitle="It keeps up when a session moves"
+function useFeedButton(navigation) {
+  useLayoutEffect(() => {
+    const headerRight = () => (
+      <Button
+        small
+        kind="header"
+        icon="calendar-plus"
+        label="Calendar"
+        spokenLabel="Add to my calendar"
         onPress={() => navigation.navigate('CalendarFeed')}
       />
-    </Card>
-  );
+    );
+    navigation.setOptions({ headerRight });
+  }, [navigation]);
+}
+
+export function Agenda({ navigation }) {
+  const now = useNow();
+  useFeedButton(navigation);
 
   return (
     <Screen scroll={false}>
       <List
         query={useAgenda()}
-        header={feedRow}
         keyOf={(entry) => entry.sessionId}
         sectionOf={({ startsAt, timeZone }) =>
           dayHeading(localDay(startsAt, timeZone), localDay(now, timeZone))

@@ -26,14 +26,12 @@ const ENDING = {
 function FeedOff() {
   const renewal = useRenewFeed();
   return (
-    <Card>
-      <EmptyState
-        icon="calendar-sync-outline"
-        title="Every club in your own calendar"
-        message="Get a private address that puts your family's bookings and your coaching in your calendar. A session that moves or is cancelled changes there too."
-        action={{ label: 'Turn the feed on', needsNetwork: true, onPress: () => renewal.mutateAsync() }}
-      />
-    </Card>
+    <EmptyState
+      icon="calendar-sync-outline"
+      title="Every club in your own calendar"
+      message="Get a private address that puts your family's bookings and your coaching in your calendar. A session that moves or is cancelled changes there too."
+      action={{ label: 'Turn the feed on', needsNetwork: true, onPress: () => renewal.mutateAsync() }}
+    />
   );
 }
 

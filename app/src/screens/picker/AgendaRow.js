@@ -6,7 +6,7 @@ export function AgendaRow({ open }) {
       icon="calendar-multiple"
       tone="gold"
       title="All my clubs"
-      subtitle="Every booking and duty in one list"
+      subtitle="Every booking and duty"
       onPress={() => open('Agenda')}
     />
   );
