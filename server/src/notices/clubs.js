@@ -1,19 +1,28 @@
 import { formatDay, localDay } from '#rules/dates.js';
 import { ROLE_PHRASES } from '#rules/permissions.js';
 import { findInvitation } from '../repositories/invitations.js';
-import { findActivePerson, listCommitteeIds, listFamilyRows } from '../repositories/members.js';
+import {
+  findActiveByEmail,
+  findActivePerson,
+  listCommitteeIds,
+  listFamilyRows,
+} from '../repositories/members.js';
 
 export default {
   'invitation.sent': {
     async word(call, { invitationId }) {
       const invitation = await findInvitation(call, invitationId);
       if (!invitation) return null;
-      const { role, senderName, expiresAt } = invitation;
+      const { email, role, senderName, expiresAt } = invitation;
+      // Someone who is in the club is invited only for a child, and keeps their role.
+      const purpose = (await findActiveByEmail(call, email))
+        ? `bring more of your family into ${call.club.name}`
+        : `join ${call.club.name} as ${ROLE_PHRASES[role]}`;
       const lastDay = formatDay(localDay(expiresAt, call.club.timeZone));
       return {
         title: "You're invited to join",
         text: [
-          `${senderName ?? 'The committee'} has invited you to join ${call.club.name} as ${ROLE_PHRASES[role]}.`,
+          `${senderName ?? 'The committee'} has invited you to ${purpose}.`,
           'The club uses Hatstand for its sessions, bookings, payments and chat. It is free to use.',
           `Sign in or register with this e-mail address to answer. The invitation ends on ${lastDay}.`,
         ].join('\n\n'),

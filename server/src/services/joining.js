@@ -17,6 +17,7 @@ import { myInvitation } from './invitations.js';
 import { clubWithCode, wrongCode } from './joinCodes.js';
 import { notify } from './notify.js';
 import { refreshPickers } from './pickers.js';
+import { overspent, rateLimit } from './rateLimits.js';
 import { takeTurn } from './seats.js';
 
 const wasRemoved = (who) =>
@@ -78,6 +79,15 @@ export function acceptInvitation(account, clubId, who) {
   });
 }
 
+// Someone who leaves and joins over and over must not flood the committee. The club log still has each time.
+const newsOfJoiner = rateLimit('news of joiner', { most: 3, per: { days: 1 } });
+
+async function tellCommitteeOf(call, personRef) {
+  const [isOldNews] = await overspent(call, [newsOfJoiner(call.clubId, personRef)]);
+  if (isOldNews) return;
+  await notify(call, { kind: 'member.joined', userIds: await listCommitteeIds(call), data: { personRef } });
+}
+
 async function joinWith(call, joinCode, who) {
   const club = await lockClub(call);
   if (!club.joinByCode || club.joinCode !== joinCode) throw wrongCode();
@@ -88,9 +98,7 @@ async function joinWith(call, joinCode, who) {
   const personRef = call.user.id;
   const before = (await listFamilyRows(call, personRef)).find((row) => row.personRef === personRef);
   if (before?.removed) throw wasRemoved('you');
-  if (before?.status !== 'active') {
-    await notify(call, { kind: 'member.joined', userIds: await listCommitteeIds(call), data: { personRef } });
-  }
+  if (before?.status !== 'active') await tellCommitteeOf(call, personRef);
   return bringFamily(call, { role: 'member', kind: 'member.joined' }, who);
 }
 

@@ -67,6 +67,7 @@ export default (server) => {
     await assert.rejects(parent.put(`/club/dependants/${child.id}`), { status: 409, code: 'removed' });
 
     await club.founder.post('/invitations', { email: parent.email, role: 'member' });
+    await server.mailbox.next(parent.email, /invited you to bring more of your family into Riverside/);
     assert.equal((await parent.list('/clubs'))[0].hasInvitation, true);
     assert.equal((await parent.post(`/clubs/${club.id}/accept`, { dependantIds: [child.id] })).role, 'coach');
     assert.equal((await memberRow(club, child)).status, 'active');

@@ -119,6 +119,19 @@ export default (server) => {
     );
   });
 
+  test('leaving and joining over and over cannot flood the committee', async () => {
+    const [club, person] = await clubAndStranger();
+    for (let round = 0; round < 5; round += 1) {
+      await join(person, club.joinCode);
+      await server.sweep();
+      await person.in(club).post('/club/leave');
+    }
+    const told = server.mailbox
+      .sentTo(club.founder.email)
+      .filter(({ subject }) => /has joined/.test(subject));
+    assert.equal(told.length, 3);
+  });
+
   test('committee who left comes back by code as a member', async () => {
     const [club, person] = await clubAndStranger();
     await (await enrol(club, 'committee', { person })).post('/club/leave');
