@@ -17,6 +17,7 @@ function projectFor(platform) {
     modulePaths: [path.join(__dirname, 'node_modules')],
     resolver: support('resolver.cjs'),
     transform: { ...preset.transform, [SCRIPTS]: [support('transformer.cjs'), babelOptions] },
+    clearMocks: true,
     testEnvironment: support('environment.mjs'),
     setupFilesAfterEnv: [support('nativeModules.js'), support('eachTest.js')],
   };

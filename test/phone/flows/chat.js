@@ -1,10 +1,21 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { conversation, messagesIn, say, threadPath, unreadOf } from '../support/chat';
-import { enrol } from '../support/people';
-import { openAs, press, restart, screen, see, server, setAppState, setOffline, type, waitFor } from './phone';
-import { callsEnded } from './support/network';
-import { receive, system, tapLatest } from './support/notifications';
+import { conversation, messagesIn, say, threadPath, unreadOf } from '../../support/chat';
+import { enrol } from '../../support/people';
+import {
+  openAs,
+  press,
+  restart,
+  screen,
+  see,
+  server,
+  setAppState,
+  setOffline,
+  type,
+  waitFor,
+} from '../phone';
+import { callsEnded } from '../support/network';
+import { receive, system, tapLatest } from '../support/notifications';
 
 test('a member chats, loses the signal, keeps a draft through a restart, and deletes a message', async () => {
   const { club, session, ann, ben } = await conversation(server);

@@ -1,21 +1,6 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { addDependant, addSession, enrol, signUp, startClub } from '../support/people';
-import { openAs, press, screen, see, server, type } from './phone';
-
-/** Answers the phone's own picker: iOS's one set of wheels, or each of Android's dialogs in turn. */
-async function pick(date, androidModes) {
-  if (Platform.OS === 'ios') {
-    await act(async () => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
-    return press('Done');
-  }
-  for (const mode of androidModes) {
-    const [dialog] = DateTimePickerAndroid.open.mock.lastCall;
-    expect(dialog.mode).toBe(mode);
-    await act(async () => dialog.onValueChange({}, date));
-  }
-}
+import { addDependant, addSession, enrol, signUp, startClub } from '../../support/people';
+import { openAs, press, see, server, type } from '../phone';
+import { pick } from '../support/datePicker';
 
 test('a parent books a child in three taps from Sessions', async () => {
   const club = await startClub(await signUp(server));
@@ -38,13 +23,10 @@ test("the phone's pickers set a weekly session by the club's clocks", async () =
   const typed = { Title: 'Kendo', Category: 'Training', Venue: 'Dojo', Capacity: '10' };
   for (const [label, text] of Object.entries(typed)) await type(label, text);
 
-  await press(/^Start:/);
-  await pick(new Date('2099-03-18T18:00'), ['date', 'time']);
+  await pick(/^Start:/, new Date('2099-03-18T18:00'));
   await see('19:00');
-  await press(/^End:/);
-  await pick(new Date('2099-03-18T19:30'), ['date', 'time']);
-  await press(/^Repeat weekly until:/);
-  await pick(new Date('2099-03-25T12:00'), ['date']);
+  await pick(/^End:/, new Date('2099-03-18T19:30'));
+  await pick(/^Repeat weekly until:/, new Date('2099-03-25T12:00'), ['date']);
   await press('Save');
 
   await see('10 places left');

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addSession } from '../support/people';
-import { inTwoClubs, removeFrom, setRole } from '../support/twoClubs';
+import { addSession } from '../../support/people';
+import { inTwoClubs, removeFrom, setRole } from '../../support/twoClubs';
 import {
   followLink,
   openAs,
@@ -13,8 +13,8 @@ import {
   setOffline,
   type,
   waitFor,
-} from './phone';
-import { callsEnded } from './support/network';
+} from '../phone';
+import { callsEnded } from '../support/network';
 
 const { keychain } = jest.requireMock('expo-secure-store');
 

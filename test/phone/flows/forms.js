@@ -1,19 +1,19 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { act, render } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { instant, price, requiredText } from '#rules/schemas/common.js';
-import { Button } from '../../app/src/components/Button';
-import { DateTimeField } from '../../app/src/components/form/DateField';
-import { FormSheet } from '../../app/src/components/form/FormSheet';
-import { PriceField, TextField } from '../../app/src/components/form/TextField';
-import { useForm } from '../../app/src/components/form/useForm';
-import { OverlayProvider } from '../../app/src/components/OverlayProvider';
-import { press, screen, see, type } from './phone';
+import { Button } from '../../../app/src/components/Button';
+import { DateTimeField } from '../../../app/src/components/form/DateField';
+import { FormSheet } from '../../../app/src/components/form/FormSheet';
+import { PriceField, TextField } from '../../../app/src/components/form/TextField';
+import { useForm } from '../../../app/src/components/form/useForm';
+import { OverlayProvider } from '../../../app/src/components/OverlayProvider';
+import { press, screen, see, type } from '../phone';
+import { pick } from '../support/datePicker';
 
 const Stack = createStackNavigator();
 const schema = z.object({ title: requiredText('Enter a title'), price, startsAt: instant });
@@ -52,23 +52,9 @@ async function openForm(onSubmit = jest.fn()) {
 
 const pressBack = () => act(async () => void screen.UNSAFE_getAllByType(Modal).at(-1).props.onRequestClose());
 
-const pickers = {
-  async ios(field, date) {
-    await press(field);
-    act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
-    await press('Done');
-  },
-  async android(field, date) {
-    const open = jest.spyOn(DateTimePickerAndroid, 'open');
-    open.mockImplementation(({ onValueChange }) => onValueChange({}, date));
-    await press(field);
-    expect(open.mock.calls).toMatchObject([[{ mode: 'date' }], [{ mode: 'time', value: date }]]);
-  },
-};
-
 test("the phone's own picker chooses a start by the club's clocks", async () => {
   const onSubmit = await openForm();
-  await pickers[Platform.OS]('Starts: Thu 1 Jul 2027, 18:00', new Date(2027, 6, 2, 19, 30));
+  await pick('Starts: Thu 1 Jul 2027, 18:00', new Date(2027, 6, 2, 19, 30));
   await see('Fri 2 Jul 2027, 19:30');
   await press('Save');
   expect(onSubmit).toHaveBeenCalledWith({ ...defaults, startsAt: '2027-07-02T10:30:00.000Z' });

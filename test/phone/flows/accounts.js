@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { clientFor } from '../support/client';
-import { newAddress, signUp } from '../support/people';
-import { openAs, press, restart, see, server, type, waitFor } from './phone';
+import { clientFor } from '../../support/client';
+import { newAddress, signUp } from '../../support/people';
+import { openAs, press, restart, see, server, type, waitFor } from '../phone';
 
 const { keychain } = jest.requireMock('expo-secure-store');
 

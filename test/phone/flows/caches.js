@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createCaches } from '../../app/src/services/caches';
+import { createCaches } from '../../../app/src/services/caches';
 
 const REPLY = 'é'.repeat(20_000);
 

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
-import { addPaidSession, addPassType, startPayingClub } from '../support/money';
-import { enrol } from '../support/people';
-import { followLink, openAs, press, see, server, waitFor } from './phone';
+import { addPaidSession, addPassType, startPayingClub } from '../../support/money';
+import { enrol } from '../../support/people';
+import { followLink, openAs, press, see, server, waitFor } from '../phone';
 
 test("a member buys a pass on the provider's page, and books with it", async () => {
   const club = await startPayingClub(server);

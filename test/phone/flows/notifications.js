@@ -1,9 +1,20 @@
 import { act } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { book, editSession } from '../support/bookings';
-import { addSession, enrol, signUp, startClub } from '../support/people';
-import { openAs, press, restart, screen, see, server, setAppState, setOffline, type, waitFor } from './phone';
-import { receive, system, tapLatest } from './support/notifications';
+import { book, editSession } from '../../support/bookings';
+import { addSession, enrol, signUp, startClub } from '../../support/people';
+import {
+  openAs,
+  press,
+  restart,
+  screen,
+  see,
+  server,
+  setAppState,
+  setOffline,
+  type,
+  waitFor,
+} from '../phone';
+import { receive, system, tapLatest } from '../support/notifications';
 
 const SETTINGS = '/account/notifications';
 const GRANTED = { granted: true, canAskAgain: true };

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { newAddress, signUp, startClub } from '../support/people';
-import { openAs, press, see, server } from './phone';
+import { newAddress, signUp, startClub } from '../../support/people';
+import { openAs, press, see, server } from '../phone';
 
 test("a file from the phone's picker becomes invitations, and no copy of it stays in the app", async () => {
   const [club, email] = [await startClub(await signUp(server)), newAddress()];

@@ -1,6 +1,6 @@
 import { Share } from 'react-native';
-import { signUp, startClub } from '../support/people';
-import { openAs, press, screen, see, server, type } from './phone';
+import { signUp, startClub } from '../../support/people';
+import { openAs, press, screen, see, server, type } from '../phone';
 
 test('Joining by code: the club appears in Club Picker with the role member', async () => {
   const club = await startClub(await signUp(server), { name: 'Tuesday Singers' });

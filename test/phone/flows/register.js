@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useKeepAwake } from 'expo-keep-awake';
-import { setUpRegister } from '../support/registers';
-import { openAs, press, restart, see, server, setAppState, setOffline, waitFor } from './phone';
+import { setUpRegister } from '../../support/registers';
+import { openAs, press, restart, see, server, setAppState, setOffline, waitFor } from '../phone';
 
 const storedMarks = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.includes('.mark.'));
 const reaches = (onServer, marks) => waitFor(async () => expect(await onServer()).toEqual(marks));

@@ -4,7 +4,7 @@ import {
   withChanges,
   withFrame,
   withOlder,
-} from '../../app/src/services/transcript';
+} from '../../../app/src/services/transcript';
 
 const at = (position) => ({ id: `m${position}`, position, revision: position, body: `${position}` });
 const page = (positions, counter, next = null) => ({ items: positions.map(at), counter, next });
