@@ -4,6 +4,7 @@ import { configure } from '@testing-library/react-native';
 import { collectComplaints } from '../../support/complaints';
 import { callsEnded, setOnline } from './network';
 import { resetSystem } from './notifications';
+import { endTimers } from './timers';
 
 configure({ asyncUtilTimeout: 15_000 });
 Error.stackTraceLimit = 12;
@@ -25,6 +26,7 @@ beforeEach(() => {
 // Testing Library has closed the app by now. The next test gets a phone with a fresh install.
 afterEach(async () => {
   await callsEnded();
+  endTimers();
   await AsyncStorage.clear();
   jest.requireMock('expo-secure-store').keychain.clear();
   resetSystem();
