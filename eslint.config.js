@@ -6,6 +6,9 @@ import globals from 'globals';
 const appPackage = createRequire(import.meta.url)('./app/package.json');
 
 const APP_CODE = ['app/**', 'dev/standins/**', 'test/phone/**'];
+const REACT_RULES = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => /^react/.test(name));
 
 const under = (root, folders) => folders.map((folder) => `${root}/${folder}`);
 const server = (...folders) => under('server/src', folders);
@@ -51,11 +54,11 @@ export default defineConfig([
     },
   },
   { ignores: ['app/src/**', 'rules/**'], languageOptions: { globals: globals.node } },
-  // Outside the app, a function called `use…` is not a hook. Playwright's fixtures are given one.
+  // Outside the app there is no React, and a function called `use…` is not a hook. Playwright's fixtures are given one.
   {
     ignores: APP_CODE,
     rules: {
-      'react-hooks/rules-of-hooks': 'off',
+      ...Object.fromEntries(REACT_RULES.map((name) => [name, 'off'])),
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',

@@ -6,10 +6,15 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { startCluster } from './cluster.js';
 
+// They open an embedded database whichever engine is set, and `npm test` runs them.
+const EMBEDDED_ONLY = ['embedded.test.js', 'handover.test.js'];
+// Node's own choice on two cores is one file at a time.
+const OPTIONS = ['--liftoff-only', '--test', '--test-reporter=spec', '--test-concurrency=3'];
+
 function testsIn(suite) {
   const folder = join(import.meta.dirname, '..', suite);
   return readdirSync(folder)
-    .filter((name) => name.endsWith('.test.js'))
+    .filter((name) => name.endsWith('.test.js') && !EMBEDDED_ONLY.includes(name))
     .map((name) => join(folder, name));
 }
 
@@ -18,7 +23,7 @@ const files = named.length > 0 ? named : ['server', 'postgres'].flatMap(testsIn)
 const cluster = process.env.TEST_DATABASE_URL ? undefined : await startCluster();
 
 try {
-  const tests = spawn(process.execPath, ['--test', '--test-reporter=spec', ...files], {
+  const tests = spawn(process.execPath, [...OPTIONS, ...files], {
     env: { ...process.env, ...(cluster && { TEST_DATABASE_URL: cluster.url }) },
     stdio: 'inherit',
   });

@@ -7,6 +7,8 @@ import { fileURLToPath } from 'node:url';
 
 const MAIN = fileURLToPath(new URL('../../server/src/main.js', import.meta.url));
 const POLL_MS = 50;
+// A suite that spares itself the optimising of PGlite's WebAssembly spares its servers too.
+const NODE_FLAGS = process.execArgv.filter((flag) => flag === '--liftoff-only');
 
 const running = new Set();
 process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
@@ -21,7 +23,7 @@ export async function freePort() {
 
 /** Starts Node with no settings but `env`. `ended` resolves to `{ code, signal, stdout, stderr }`. */
 export function startNode(args, env) {
-  const child = spawn(process.execPath, args, { env, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(process.execPath, [...NODE_FLAGS, ...args], { env, stdio: ['ignore', 'pipe', 'pipe'] });
   running.add(child);
   const output = { stdout: '', stderr: '' };
   for (const name of Object.keys(output)) {
