@@ -85,3 +85,7 @@ export async function type(label, text) {
 
 /** Waits for a text, or part of one, to be on the screen. */
 export const see = (text) => find(`text "${text}"`, () => screen.queryAllByText(text, { exact: false }));
+
+/** Waits for a text to go. It compares words, because Jest takes seconds to print an element at each try. */
+export const seeNoMore = (text) =>
+  waitFor(() => expect(screen.queryAllByText(text, { exact: false }).map(textOf)).toEqual([]));

@@ -8,6 +8,7 @@ import {
   restart,
   screen,
   see,
+  seeNoMore,
   server,
   setAppState,
   setOffline,
@@ -129,7 +130,7 @@ describe('permission', () => {
     expect(system.calls).toEqual([]);
     await press('Turn on notifications');
     await expectTokenWith(member);
-    await waitFor(() => expect(screen.queryByText(/You get e-mails instead/)).toBeNull());
+    await seeNoMore('You get e-mails instead');
   });
 
   test('that the system denies brings a banner to its settings, and is followed both ways', async () => {
@@ -146,7 +147,7 @@ describe('permission', () => {
     }
     await returnWith(GRANTED);
     await expectTokenWith(person);
-    await waitFor(() => expect(screen.queryByText(/You get e-mails instead/)).toBeNull());
+    await seeNoMore('You get e-mails instead');
 
     await returnWith({ granted: false, canAskAgain: false });
     await expectTokenWith();

@@ -27,7 +27,6 @@ test('three marks taken offline outlast a restart, and move from local to synced
 
 test('the register asks to keep the screen awake, and a phone locked without Save still sends it', async () => {
   const { coach, onServer } = await setUpRegister(server);
-  useKeepAwake.mockClear();
   await openAs(coach);
   await see('Take Register');
   expect(useKeepAwake).not.toHaveBeenCalled();
