@@ -9,7 +9,7 @@ const DEV = path.join(ROOT, 'dev');
 const SERVICES = path.join(__dirname, 'src', 'services');
 
 // One copy of each, the root package's, serves both the app and the rules it shares with the server.
-const FROM_ROOT = /^(zod|date-fns|date-fns-tz)(\/|$)/;
+const FROM_ROOT = /^(zod|date-fns)(\/|$)/;
 
 const standIns = (process.env.APP_STANDINS?.match(/\w+/g) ?? []).map((word) => `${word}Service`);
 for (const service of standIns) {

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { colours, radius, space } from '../../theme';
 import { Chips } from '../Chips';
 import { PickerSheet } from '../PickerSheet';
-import { SwitchRow, TickRow } from '../Toggle';
+import { TickRow } from '../Toggle';
 import { Field } from './Field';
 import { Selector } from './Selector';
 import { useField } from './useField';
@@ -89,16 +89,6 @@ export const RadioField = (props) => <OptionRows {...props} />;
 
 /** Any number of options. Its value is an array. */
 export const TicksField = (props) => <OptionRows several {...props} />;
-
-/** True or false. */
-export function SwitchField({ name, hint, ...row }) {
-  const { inputRef, value, error, onChange } = useField(name);
-  return (
-    <Field error={error}>
-      <SwitchRow bare ref={inputRef} says={hint} value={value} onChange={onChange} {...row} />
-    </Field>
-  );
-}
 
 const styles = StyleSheet.create({
   options: { gap: space.sm },

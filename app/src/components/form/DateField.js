@@ -31,9 +31,6 @@ function PickedField({ name, label, hint, hintFor, optional, read = asPicked, wr
 /** Its value is a day, YYYY-MM-DD. */
 export const DateField = (props) => <PickedField mode="date" {...props} />;
 
-/** Its value is a time, HH:mm. */
-export const TimeField = (props) => <PickedField mode="time" {...props} />;
-
 // A browser's input shows no weekday, and may put the month first.
 const inWords = (instant, timeZone) => [
   Platform.OS === 'web' && formatInstant(instant, timeZone),

@@ -20,14 +20,6 @@ const MODES = {
     toDate: (day) => dateAt(day, '12:00'),
     toText: ({ day }) => day,
   },
-  time: {
-    placeholder: 'Choose a time',
-    icon: 'clock-outline',
-    androidSteps: ['time'],
-    show: (time) => time,
-    toDate: (time) => dateAt('2000-01-01', time),
-    toText: ({ time }) => time,
-  },
   datetime: {
     placeholder: 'Choose a date and time',
     icon: 'calendar-clock-outline',

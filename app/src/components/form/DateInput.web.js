@@ -6,7 +6,6 @@ import { inputBox } from '../Input';
 // A last day also holds the year to four digits.
 const ATTRIBUTES = {
   date: (min, max) => ({ type: 'date', min, max }),
-  time: () => ({ type: 'time' }),
   datetime: (min, max) => ({ type: 'datetime-local', min: `${min}T00:00`, max: `${max}T23:59` }),
 };
 
