@@ -5,19 +5,28 @@ import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { format } from 'date-fns/format';
+import { otherNameOf } from './timeZones.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const clocks = new Map();
 
-// Building a formatter costs far more than using one. These options are ones that Hermes has.
+// These options are ones that Hermes has.
+function newClock(timeZone, otherName) {
+  const two = '2-digit';
+  const fields = { year: 'numeric', month: two, day: two, hour: two, minute: two };
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...fields, hour12: false, timeZone });
+  } catch (error) {
+    if (!otherName) throw error;
+    return newClock(otherName);
+  }
+}
+
+// Building a formatter costs far more than using one.
 function clockIn(timeZone) {
   const key = timeZone?.toLowerCase();
-  if (!clocks.has(key)) {
-    const two = '2-digit';
-    const fields = { year: 'numeric', month: two, day: two, hour: two, minute: two };
-    clocks.set(key, new Intl.DateTimeFormat('en-US', { ...fields, hour12: false, timeZone }));
-  }
+  if (!clocks.has(key)) clocks.set(key, newClock(timeZone, otherNameOf(timeZone)));
   return clocks.get(key);
 }
 

@@ -58,3 +58,27 @@ const zonesOf = ([region, cities]) => cities.match(/\S+/g).map((city) => `${regi
 
 /** The time zones that a club is offered. */
 export const TIME_ZONES = [...Object.entries(CITIES).flatMap(zonesOf), 'UTC'];
+
+// Hermes knows only the names in the phone's own list, which may have just one of each pair.
+const RENAMED = [
+  ['Africa/Asmara', 'Africa/Asmera'],
+  ['America/Atikokan', 'America/Coral_Harbour'],
+  ['America/Indiana/Indianapolis', 'America/Indianapolis'],
+  ['America/Kentucky/Louisville', 'America/Louisville'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+  ['Asia/Kathmandu', 'Asia/Katmandu'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Atlantic/Faroe', 'Atlantic/Faeroe'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+  ...['Buenos_Aires', 'Catamarca', 'Cordoba', 'Jujuy', 'Mendoza'].map((city) => [
+    `America/Argentina/${city}`,
+    `America/${city}`,
+  ]),
+];
+
+/** The old name of a zone that has been renamed, or the new one for the old. */
+export const otherNameOf = (zone) =>
+  RENAMED.find((pair) => pair.includes(zone))?.find((name) => name !== zone);
