@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { onBrowserNetworkChange } from './browserNetwork';
 import { SERVER_URL } from './serverAddress';
 
 // Left alone, NetInfo probes Google. What matters is whether our own server answers.
@@ -10,6 +11,7 @@ NetInfo.configure({
   reachabilityTest: async (response) => response.ok,
   useNativeReachability: false,
 });
+onBrowserNetworkChange(() => NetInfo.refresh());
 
 // NetInfo's null means "not known yet", which is not offline.
 onlineManager.setEventListener((setOnline) =>
