@@ -1,12 +1,13 @@
 import { ROUTES } from '../../app/src/navigation/routes';
 import { getSamples, openAs, press, screen, screens, see, type, waitFor } from './phone';
 
-const namesOf = (routes) => routes.map((route) => route.name);
-const isDrawn = (route) => screen.UNSAFE_queryAllByType(route.component).length > 0;
+const COMPONENTS = Object.fromEntries(ROUTES.map(({ name, component }) => [name, component]));
+
+const isDrawn = (route) => screen.UNSAFE_queryAllByType(COMPONENTS[route]).length > 0;
 
 test('every route of the app has an entry in test/screens', () => {
   const listed = screens.map((entry) => entry.route);
-  expect(namesOf(ROUTES).filter((name) => !listed.includes(name))).toEqual([]);
+  expect(Object.keys(COMPONENTS).filter((name) => !listed.includes(name))).toEqual([]);
 });
 
 test.each(screens)('$title draws', async (entry) => {
@@ -14,5 +15,5 @@ test.each(screens)('$title draws', async (entry) => {
   await openAs(person, path);
   await takeSteps({ press, type });
   await see(shows);
-  if (entry.route) await waitFor(() => expect(namesOf(ROUTES.filter(isDrawn))).toContain(entry.route));
+  if (entry.route) await waitFor(() => expect(isDrawn(entry.route)).toBe(true));
 });
