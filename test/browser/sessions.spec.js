@@ -137,6 +137,21 @@ test('a parent books the family for every week, and committee cancels the rest',
   expect(await parent.list('/bookings?upcoming=1')).toEqual([]);
 });
 
+test('a parent brings a child into the club from a session, and books them', async ({ club, visit }) => {
+  const parent = await enrol(club);
+  const child = await addDependant(parent);
+  const { id } = await addSession(club);
+  const { page, press } = await visit(parent, `/${id}`);
+  for (const control of ['Add a child', child.name, club.name]) await press(control);
+  await expect(page.getByRole('switch', { name: club.name })).toBeChecked();
+  await press('Back');
+  await expect(page).toHaveURL(/dependants$/);
+  await press('Back');
+  await page.getByRole('checkbox', { name: child.name }).click();
+  for (const control of ['Book', 'Done']) await press(control);
+  expect(await parent.list('/bookings')).toMatchObject([{ personRef: child.id }]);
+});
+
 test('committee finds a member, books them on, and cancels for them', async ({ club, visit }) => {
   const member = await enrol(club, 'member', { name: 'Zoë Lindqvist' });
   const { id } = await addSession(club);

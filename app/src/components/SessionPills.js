@@ -35,7 +35,9 @@ export function SessionPills({ session, now }) {
   return (
     <Pills>
       <Pill {...availability(session, now)} />
-      {session.familyStatus && <BookingPill booking={{ status: session.familyStatus }} />}
+      {session.familyStatus && !session.familyMarks?.length && (
+        <BookingPill booking={{ status: session.familyStatus }} />
+      )}
       {session.familyMarks?.map(({ personRef, name, mark }) => (
         <Pill key={personRef} {...MARK_LOOKS[mark]} label={`${name}: ${mark}`} />
       ))}

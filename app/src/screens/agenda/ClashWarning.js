@@ -19,7 +19,7 @@ function Clash({ clash }) {
 }
 
 /** Says what else the family has on during a session, or with `everyWeek`, during the rest of its repeat too. */
-export function ClashWarning({ sessionId, everyWeek }) {
+export function ClashWarning({ sessionId, everyWeek, beforeBooking }) {
   const { data } = useClashes(sessionId);
   const clashes = data?.items.filter(({ laterWeek }) => everyWeek || !laterWeek) ?? [];
   if (clashes.length === 0) return null;
@@ -30,7 +30,7 @@ export function ClashWarning({ sessionId, everyWeek }) {
         <Clash key={clash.sessionId} clash={clash} />
       ))}
       {clashes.length > MOST_SHOWN && <Text>And {clashes.length - MOST_SHOWN} more.</Text>}
-      <Text variant="meta">You can still book. Only you see this.</Text>
+      <Text variant="meta">{beforeBooking && 'You can still book. '}Only you see this.</Text>
     </Banner>
   );
 }

@@ -2,6 +2,7 @@ import { DatedRow } from '../../components/DatedRow';
 import { EmptyState } from '../../components/EmptyState';
 import { SessionPills } from '../../components/SessionPills';
 import { useAccount } from '../../context/AccountContext';
+import { Price } from '../sessions/Price';
 import { SessionsSection } from './SessionsSection';
 
 const SHOWN = 3;
@@ -27,7 +28,12 @@ export function ComingUp({ sessions, now }) {
   return (
     <SessionsSection title={others.length < sessions.length ? 'Also coming up' : 'Coming up'} filters={{}}>
       {others.slice(0, SHOWN).map((session) => (
-        <DatedRow key={session.id} session={session} now={now}>
+        <DatedRow
+          key={session.id}
+          session={session}
+          now={now}
+          right={session.price > 0 && <Price of={session} />}
+        >
           <SessionPills session={session} now={now} />
         </DatedRow>
       ))}

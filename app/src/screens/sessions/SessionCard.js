@@ -1,5 +1,4 @@
 import { formatShortDay, toLocal } from '#rules/dates.js';
-import { formatMoney } from '#rules/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,10 +9,11 @@ import { Text } from '../../components/Text';
 import { useClub } from '../../context/ClubContext';
 import { colours, space } from '../../theme';
 import { dotted } from '../../utils/words';
+import { Price } from './Price';
 
 export const SessionCard = memo(function SessionCard({ session, now }) {
   const navigation = useNavigation();
-  const { timeZone, currency } = useClub();
+  const { timeZone } = useClub();
   const start = toLocal(session.startsAt, timeZone);
   const end = toLocal(session.endsAt, timeZone);
   const cancelled = session.status === 'cancelled';
@@ -35,11 +35,7 @@ export const SessionCard = memo(function SessionCard({ session, now }) {
           <Text variant="cardTitle" colour={colour} style={[styles.title, cancelled && styles.struck]}>
             {session.title}
           </Text>
-          {session.price > 0 && (
-            <Text variant="cardTitle" colour="goldText">
-              {formatMoney(session.price, currency)}
-            </Text>
-          )}
+          {session.price > 0 && <Price of={session} />}
         </View>
         <Text colour="quiet">
           {dotted(session.venue, end.day !== start.day && `until ${formatShortDay(end.day)}`)}

@@ -1,3 +1,4 @@
+import { isOpen } from '#rules/places.js';
 import { useLayoutEffect } from 'react';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
@@ -5,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { useClub } from '../../context/ClubContext';
 import { useSession } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
+import { ClashWarning } from '../agenda/ClashWarning';
 import { OpenThread } from '../chat/OpenThread';
 import { RegisterCard } from '../register/TakeRegister';
 import { AttendeeChoice } from './detail/AttendeeChoice';
@@ -44,6 +46,9 @@ function SessionPage({ navigation, session, onRefresh }) {
       <SessionNotice session={session} now={now} />
       <OnTheDay session={session} now={now} />
       <FamilyBookings session={session} now={now} />
+      {isOpen(session, now) && (
+        <ClashWarning sessionId={session.id} everyWeek={draft.everyWeek} beforeBooking={draft.isExpected} />
+      )}
       {draft.isExpected && choice}
       <SessionFacts session={session} now={now} />
       <OpenThread session={session} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../components/Card';
 import { Initials } from '../../../components/Initials';
 import { Row } from '../../../components/Row';
@@ -5,7 +6,6 @@ import { Section } from '../../../components/Section';
 import { SwitchRow, TickRow } from '../../../components/Toggle';
 import { useAccount } from '../../../context/AccountContext';
 import { counted } from '../../../utils/words';
-import { ClashWarning } from '../../agenda/ClashWarning';
 
 function Candidate({ person, draft, alone }) {
   const { user } = useAccount();
@@ -29,12 +29,13 @@ function titleOf({ isExpected, candidates }, family) {
   return candidates.length < family.length ? 'Anyone else?' : 'Need a place too?';
 }
 
-export function AttendeeChoice({ session: { id, family, laterRepeats }, draft }) {
+export function AttendeeChoice({ session: { family, laterRepeats }, draft }) {
+  const navigation = useNavigation();
   if (draft.candidates.length === 0) return null;
+  const addChild = { label: 'Add a child', onPress: () => navigation.navigate('Dependants') };
   const alone = draft.isExpected && family.length === 1;
   return (
-    <Section title={titleOf(draft, family)}>
-      <ClashWarning sessionId={id} everyWeek={draft.everyWeek} />
+    <Section title={titleOf(draft, family)} action={addChild}>
       <Card rows>
         {draft.candidates.map((person) => (
           <Candidate key={person.personRef} person={person} draft={draft} alone={alone} />

@@ -19,7 +19,7 @@ const OUTCOMES = [
   {
     status: 'waitlisted',
     icon: 'timer-sand',
-    title: "You're on the waitlist",
+    title: 'Added to the waitlist',
     next: "We'll tell you if a place comes free.",
   },
 ];
@@ -33,7 +33,7 @@ function LaterWeeks({ bookings }) {
       icon="repeat"
       tone={full ? 'waiting' : 'good'}
       title={`${counted(weeksOf(bookings), 'later week')} added`}
-      message={full > 0 && `You are on the waitlist for ${full} of them.`}
+      message={full > 0 && `On the waitlist for ${full} of them.`}
     />
   );
 }

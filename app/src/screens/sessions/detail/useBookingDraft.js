@@ -23,13 +23,13 @@ export function useBookingDraft(session, now) {
   const navigation = useNavigation();
   const { user } = useAccount();
   const { mutateAsync } = useBook(session.id);
-  const coaches = session.coachId === user.id;
-  const presumed = coaches ? [] : obviousChoice(session.family);
-  const [ticked, setTicked] = useState(presumed);
+  const [ownTicks, setOwnTicks] = useState(null);
   const [everyWeek, setEveryWeek] = useState(false);
   const [problem, setProblem] = useState(null);
   const [made, setMade] = useState(null);
 
+  const coaches = session.coachId === user.id;
+  const ticked = ownTicks ?? (coaches ? [] : obviousChoice(session.family));
   const candidates = isOpen(session, now) ? stillToBook(session.family) : [];
   // Neither the session's coach nor a family that has a booking came here to book.
   const isExpected = !coaches && candidates.length === session.family.length;
@@ -39,7 +39,7 @@ export function useBookingDraft(session, now) {
 
   function choose(personRef, on) {
     const others = ticked.filter((id) => id !== personRef);
-    setTicked(on ? [...others, personRef] : others);
+    setOwnTicks(on ? [...others, personRef] : others);
     setProblem(null);
   }
 
@@ -47,7 +47,7 @@ export function useBookingDraft(session, now) {
     if (chosen.length === 0) return setProblem('Tick who the booking is for');
     const personRefs = chosen.map(({ personRef }) => personRef);
     const { items } = await mutateAsync({ personRefs, restOfRepeat: canRepeat && everyWeek });
-    setTicked(presumed);
+    setOwnTicks(null);
     setEveryWeek(false);
     const held = items.find(({ status }) => status === 'pending_payment');
     if (held) navigation.navigate('Checkout', purchaseFor(held));
