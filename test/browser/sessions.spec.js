@@ -137,6 +137,17 @@ test('a parent books the family for every week, and committee cancels the rest',
   expect(await parent.list('/bookings?upcoming=1')).toEqual([]);
 });
 
+test('booking every week says so when this week is full and only the later ones are confirmed', async ({
+  club,
+  visit,
+}) => {
+  const session = await addSession(club, { capacity: 1, repeatUntil: inWeeks(2) });
+  await book(club.founder, session);
+  const { page, press } = await visit(await enrol(club), `/${session.id}`);
+  for (const control of ['Every week', 'Join waitlist']) await press(control);
+  await expect(page.getByRole('dialog')).toContainText(/Added to the waitlist.*2 later weeks added/s);
+});
+
 test('a parent brings a child into the club from a session, and books them', async ({ club, visit }) => {
   const parent = await enrol(club);
   const child = await addDependant(parent);

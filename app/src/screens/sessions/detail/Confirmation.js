@@ -44,8 +44,10 @@ export function Confirmation({ session, bookings, onClose }) {
   const { timeZone } = useClub();
   const offerPushes = usePushOffer();
   const here = bookings.filter(({ sessionId }) => sessionId === session.id);
+  // A place in a later week must not read as a place in this one.
+  const nearest = here.length > 0 ? here : bookings;
   const { icon, title, next } = OUTCOMES.find((outcome) =>
-    bookings.some(({ status }) => status === outcome.status),
+    nearest.some(({ status }) => status === outcome.status),
   );
   const when = dotted(formatShortDay(localDay(session.startsAt, timeZone)), timesOf(session, timeZone));
 
@@ -56,7 +58,7 @@ export function Confirmation({ session, bookings, onClose }) {
 
   function chooseHowToPay() {
     onClose();
-    navigation.navigate('Checkout', purchaseFor(here[0]));
+    navigation.navigate('Checkout', purchaseFor(nearest[0]));
   }
 
   return (
@@ -71,7 +73,7 @@ export function Confirmation({ session, bookings, onClose }) {
       {next && (
         <Banner
           message={next}
-          action={here[0].price > 0 && { label: 'Choose how to pay', onPress: chooseHowToPay }}
+          action={nearest[0].price > 0 && { label: 'Choose how to pay', onPress: chooseHowToPay }}
         />
       )}
     </Sheet>
