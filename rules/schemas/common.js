@@ -49,11 +49,15 @@ export const daysInOrder = [
   { path: ['to'], error: 'This is before the first day' },
 ];
 
-/** A moment sent to the server: ISO 8601 with any offset, read as UTC text. */
-export const instant = z.iso
+const anyInstant = z.iso
   .datetime({ offset: true, abort: true, error: 'Enter a date and time' })
-  .refine(...inLivingMemory)
   .overwrite((value) => (Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString()));
+
+/** A moment sent to the server: ISO 8601 with any offset, read as UTC text. */
+export const instant = anyInstant.refine(...inLivingMemory);
+
+/** The same from a device's clock, which may be wrong by any amount. */
+export const deviceInstant = anyInstant.refine((value) => value >= '0001', 'Enter a year from 1 to 9999');
 
 /** The plain types that replies are made of. They are not checked again on the way out. */
 export const out = {

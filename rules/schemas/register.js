@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { day, daysInOrder, id, instant } from './common.js';
+import { day, daysInOrder, deviceInstant, id } from './common.js';
 
 export const MARKS = ['present', 'absent', 'late'];
 export const MARK_NAMES = { present: 'Present', absent: 'Absent', late: 'Late' };
@@ -8,7 +8,7 @@ export const MARK_NAMES = { present: 'Present', absent: 'Absent', late: 'Late' }
 const mark = z.object({
   personRef: id,
   mark: z.enum(MARKS, 'Choose present, absent or late'),
-  takenAt: instant,
+  takenAt: deviceInstant,
 });
 
 export const newMarks = z.object({

@@ -46,6 +46,18 @@ export default function merging(server) {
     }
   });
 
+  test('a clock that is centuries out loses no mark', async () => {
+    const { coach, session, children, onServer } = await setUpRegister(server);
+    await sendMarks(coach, session, [
+      [children[0], 'late', '9999-12-31T23:59:59Z'],
+      [children[1], 'present', '1601-01-01T00:00:00Z'],
+    ]);
+    assert.deepEqual(await onServer(), { Ada: 'late', Ben: 'present' });
+    for (const unstorable of ['0000-01-01T00:00:00Z', '9999-12-31T23:59:59-01:00']) {
+      await assert.rejects(markAll(coach, session, children, 'late', unstorable), { status: 400 });
+    }
+  });
+
   test('of two marks that arrive together from a fast clock, the later one still wins', async () => {
     const { coach, session, children, onServer } = await setUpRegister(server);
     await sendMarks(coach, session, [
