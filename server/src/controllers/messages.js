@@ -14,8 +14,9 @@ const byCounter = pageQuery.extend({
     .optional(),
 });
 
-const clientId = requiredText('Send some text as the clientId').optional();
-const saved = z.object({ type: z.literal('saved'), clientId: out.text.optional(), message });
+const BAD_CLIENT_ID = 'Send some text or a number as the clientId';
+const clientId = z.union([requiredText(BAD_CLIENT_ID), z.number()], BAD_CLIENT_ID).nullish();
+const saved = z.object({ type: z.literal('saved'), clientId, message });
 
 // The counter is read before the page, so the page reflects every change up to it.
 const listing = (readPage) => ({
@@ -52,7 +53,7 @@ export default [
     handle: async (call, { subject, body }) => ({
       type: 'saved',
       clientId: body.clientId,
-      message: await postMessage(call, subject, body),
+      message: await postMessage(call, subject, { ...body, clientId: body.clientId?.toString() }),
     }),
   },
   {

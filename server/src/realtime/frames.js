@@ -9,7 +9,9 @@ import { malformed, tooOften } from '../refusals.js';
 const WINDOW_SECONDS = 10;
 
 const label = z.string().max(LIMITS.name).optional().catch(undefined);
-const envelope = z.looseObject({ type: z.string(), token: label, clientId: label, threadId: label });
+const envelope = z.looseObject({ type: z.string(), token: label });
+// What an error repeats of its frame, so that the sender can tell which one was refused.
+const echoed = z.object({ clientId: z.union([z.number(), label]).optional(), threadId: label });
 
 function readFrame(bytes) {
   try {
@@ -46,8 +48,7 @@ export function frameReader(system, declarations) {
       const reply = await dispatch(connection, paceKey, bytes.length, frame);
       if (reply) connection.send(reply);
     } catch (error) {
-      const { type, clientId, threadId } = frame;
-      connection.refuse(refusalFor(error, system.log, `socket ${type}`), { clientId, threadId });
+      connection.refuse(refusalFor(error, system.log, `socket ${frame.type}`), echoed.parse(frame));
     }
   }
 

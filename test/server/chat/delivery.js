@@ -60,6 +60,18 @@ export default (server) => {
     assert.deepEqual(listener.heard(), ['Once', 'Mine']);
   });
 
+  test('a number serves as a clientId, and one that cannot serve is refused', async () => {
+    const { club, session, ann } = await conversation(server);
+    const socket = await listenTo(ann, session);
+    assert.deepEqual(await socket.say('Once', 0), await socket.say('Once', 0));
+    await assert.rejects(socket.say('', 1), { status: 400 });
+    for (const clientId of ['x'.repeat(121), {}]) {
+      socket.send({ type: 'message', clubId: club.id, threadId: session.id, clientId, body: 'Never' });
+      await socket.next(({ error }) => error?.fields?.clientId);
+    }
+    assert.deepEqual(bodiesOf(await messagesIn(ann, session)), ['Once']);
+  });
+
   test('catching up gives exactly what was missed, deletions included', async () => {
     const { session, ann, ben } = await conversation(server);
     const old = await say(ann, session, 'Old');
