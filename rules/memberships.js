@@ -9,6 +9,21 @@ export function nextPeriod(lastEndsOn, today, months) {
   return { startsOn, endsOn: addMonths(startsOn, months) };
 }
 
+const monthNumber = (day) => 12 * Number(day.slice(0, 4)) + Number(day.slice(5, 7));
+
+/** Of one person's paid memberships, earliest first, those yet to start that must move up to close a gap. */
+export function movedUp(memberships, today) {
+  const moved = [];
+  let lastEndsOn = null;
+  for (const { id, startsOn, endsOn } of memberships) {
+    const period = nextPeriod(lastEndsOn, today, monthNumber(endsOn) - monthNumber(startsOn));
+    const moves = period.startsOn < startsOn;
+    if (moves) moved.push({ id, ...period });
+    lastEndsOn = moves ? period.endsOn : endsOn;
+  }
+  return moved;
+}
+
 export const membershipStatus = ({ status, endsOn }, today) =>
   status === 'active' && endsOn < today ? 'expired' : status;
 

@@ -29,6 +29,7 @@ export const purchase = z.object({ itemType, itemId: id, personRef: id });
 
 export const newPayment = purchase.extend({
   method: z.enum(['card', 'direct'], 'Choose card or direct').default('card'),
+  insteadOfDirect: z.boolean().optional(),
 });
 
 export const openDayRange = z.object({ from: day.nullable(), to: day.nullable() }).refine(...daysInOrder);

@@ -34,6 +34,9 @@ export const purchaseOf = (item, person) => ({
 export const pay = (caller, item, method, person = caller) =>
   caller.post('/payments', { ...purchaseOf(item, person), method });
 
+export const payByCardInstead = (caller, session) =>
+  caller.post('/payments', { ...purchaseOf(session, caller), method: 'card', insteadOfDirect: true });
+
 export async function bookAndPay(caller, session, method, person = caller) {
   return {
     booking: await book(caller, session, person),

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, lt, max, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, max, or, sql } from 'drizzle-orm';
 import { clubMembers } from '../db/schema/members.js';
 import { memberships, plans } from '../db/schema/money.js';
 import { people } from '../db/schema/people.js';
@@ -8,6 +8,8 @@ import { pagedBy } from './paging.js';
 
 const heldBy = (personRef, clubId, status) =>
   and(eq(memberships.personRef, personRef), eq(memberships.clubId, clubId), eq(memberships.status, status));
+
+const isUnpaid = eq(memberships.status, 'pending_payment');
 
 export const pageOfFamilyMemberships = familyHoldings(memberships, plans, memberships.planId);
 
@@ -30,6 +32,30 @@ export async function takeUnpaidMembership({ db, clubId }, personRef, planId) {
     .where(and(heldBy(personRef, clubId, 'pending_payment'), eq(memberships.planId, planId)))
     .returning();
   return membership;
+}
+
+export async function deleteUnpaidMembershipOf({ db }, paymentId) {
+  await db.delete(memberships).where(and(eq(memberships.paymentId, paymentId), isUnpaid));
+}
+
+export async function deleteUnpaidMemberships({ db, clubId }, personRefs) {
+  await db
+    .delete(memberships)
+    .where(and(inArray(memberships.personRef, personRefs), eq(memberships.clubId, clubId), isUnpaid));
+}
+
+export const listPaidMemberships = ({ db, clubId }, personRef) =>
+  db
+    .select()
+    .from(memberships)
+    .where(heldBy(personRef, clubId, 'active'))
+    .orderBy(memberships.startsOn);
+
+export async function savePeriods({ db }, periods) {
+  await db.execute(sql`
+    update ${memberships} set starts_on = "startsOn", ends_on = "endsOn"
+    from json_to_recordset(${JSON.stringify(periods)}::json) as moved (id uuid, "startsOn" date, "endsOn" date)
+    where ${memberships.id} = moved.id`);
 }
 
 export async function cancelMembershipOf({ db }, paymentId) {

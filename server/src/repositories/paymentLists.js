@@ -1,5 +1,6 @@
 // Payments as people see them.
-import { and, eq, getTableColumns, gte, lt, not, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, isNull, lt, not, or, sql } from 'drizzle-orm';
+import { folded } from '../db/schema/folding.js';
 import { clubMembers } from '../db/schema/members.js';
 import { awaitsRefund, payments } from '../db/schema/money.js';
 import { sessions } from '../db/schema/sessions.js';
@@ -45,6 +46,7 @@ async function found({ db, clubId }, search) {
   return or(
     eq(payments.reference, search.toUpperCase()),
     byOrFor(sql`any(${sql.param(idsOf(named))}::uuid[])`),
+    and(isNull(payments.userId), matching(search, [folded(payments.payerName)])),
   );
 }
 

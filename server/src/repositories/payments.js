@@ -50,10 +50,22 @@ const DROPPED = {
   status: sql`case when ${payments.method} = 'direct' then 'failed' else ${payments.status} end`,
 };
 
-export const dropPayment = ({ db }, id) => change(db, DROPPED, and(eq(payments.id, id), isOpen));
+export const dropPayment = ({ db }, id) => first(change(db, DROPPED, and(eq(payments.id, id), isOpen)));
+
+export const dropOpenPayment = ({ db }, item) => first(change(db, DROPPED, and(forItem(item), isOpen)));
 
 export const dropPaymentsFor = ({ db }, bookingIds) =>
   change(db, DROPPED, and(forBookings(bookingIds), isOpen));
+
+export function reopenDirectPayment({ db }, bookingId) {
+  const latest = db
+    .select({ id: payments.id })
+    .from(payments)
+    .where(and(forBookings([bookingId]), eq(payments.method, 'direct'), eq(payments.status, 'failed')))
+    .orderBy(desc(payments.createdAt))
+    .limit(1);
+  return change(db, { status: 'pending', dropped: false }, inArray(payments.id, latest));
+}
 
 /** Drops what these people had yet to pay for memberships and passes. */
 export function dropPurchasesOf({ db, clubId }, personRefs) {

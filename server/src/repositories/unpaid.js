@@ -15,7 +15,8 @@ const unpaidItems = (userId, clubId, now) => sql`(
   select item_type, item_id, person_ref, amount, null, id, item_name, method, created_at
   from ${payments}
   where user_id = ${userId} and club_id = ${clubId} and status = 'pending' and not dropped
-    and (method = 'direct' or item_type <> 'session')
+    and (method = 'direct' or item_type <> 'session'
+      or (select status from ${bookings} where ${bookings.id} = booking_id) = 'confirmed')
 ) unpaid`;
 
 /** What a family has yet to pay a club, as part of a query. */

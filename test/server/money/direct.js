@@ -1,7 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { book, cancelBooking } from '../../support/bookings.js';
-import { addPlan, bookAndPay, pay, readPayment, record, sell } from '../../support/money.js';
+import {
+  addPaidSession,
+  addPlan,
+  bookAndPay,
+  bookWithPass,
+  pay,
+  payByCardInstead,
+  readPayment,
+  record,
+  sell,
+  sellPass,
+  usesLeft,
+} from '../../support/money.js';
+import { enrol } from '../../support/people.js';
 import { assertHas, loggedKinds, owedBy, scene, statusOf } from './steps.js';
 
 export default function direct(server) {
@@ -86,5 +99,57 @@ export default function direct(server) {
     await pay(member, await addPlan(club), 'direct');
     await member.post('/club/leave');
     assert.equal((await club.founder.get('/payments/totals')).unpaid, 0);
+  });
+
+  test('undoing the record of someone who has left stops their membership, and leaves no debt', async () => {
+    const { club, member } = await scene(server);
+    const payment = await sell(club, await addPlan(club), member);
+    await member.post('/club/leave');
+    await club.founder.delete(`/payments/${payment.id}/record`);
+    assertHas(await club.founder.get('/payments/totals'), { taken: 0, unpaid: 0 });
+    await enrol(club, 'member', { person: member });
+    assert.deepEqual(
+      (await member.list('/memberships')).map(({ status }) => status),
+      ['cancelled'],
+    );
+  });
+
+  test('a pass pays for a booking that is owed directly, but not for one that is paid', async () => {
+    const { club, member, session } = await scene(server);
+    const pass = await sellPass(club, member);
+    const { booking } = await bookAndPay(member, session, 'direct');
+    assertHas(await bookWithPass(member, session, pass), {
+      id: booking.id,
+      status: 'confirmed',
+      paidWith: 'pass',
+    });
+
+    const other = await addPaidSession(club);
+    await record(club, (await bookAndPay(member, other, 'direct')).payment);
+    await assert.rejects(bookWithPass(member, other, pass), { code: 'already_booked' });
+    assert.deepEqual([await owedBy(member), await usesLeft(member, pass)], [0, 1]);
+  });
+
+  test('a card can pay for a booking that is owed directly, which stays owed once until it has', async () => {
+    const { club, member, session } = await scene(server, { cards: 'pending' });
+    const { booking, payment: debt } = await bookAndPay(member, session, 'direct');
+    const state = async () => [
+      await statusOf(member, booking),
+      await owedBy(member),
+      (await club.founder.get('/payments/totals')).unpaid,
+    ];
+    const giveUp = ({ id }) => member.post(`/payments/${id}/cancel`);
+    for (const end of [(card) => server.cards.settle(card, 'failed'), giveUp]) {
+      const card = await payByCardInstead(member, session);
+      assert.deepEqual([card.method, ...(await state())], ['card', 'confirmed', 550, 550]);
+      await end(card);
+      await server.sweep();
+      assert.deepEqual(await readPayment(member, debt), debt);
+    }
+
+    server.cards.settle(await payByCardInstead(member, session), 'paid');
+    await server.sweep();
+    assert.deepEqual(await state(), ['confirmed', 0, 0]);
+    assert.equal((await record(club, debt)).refundDue, true);
   });
 }

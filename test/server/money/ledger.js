@@ -114,6 +114,7 @@ export default function ledger(server) {
     }));
     assert.deepEqual(await books(), [blanked, totals]);
     assert.equal(blanked[0].payerName, 'Perpetua Quill');
+    assert.deepEqual(await club.founder.list('/payments?search=quill'), blanked);
     const traces = new RegExp([person.email, person.id, child.id, child.name].join('|'), 'i');
     assert.deepEqual(
       (await allContents(server)).filter((row) => traces.test(row)),

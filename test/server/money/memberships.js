@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addPlan, pay, record, sell } from '../../support/money.js';
+import { addPlan, pay, readPayment, record, refund, sell } from '../../support/money.js';
 import { addDependant, enrol, signUp, startClub } from '../../support/people.js';
-import { assertHas, scene } from './steps.js';
+import { assertHas, owedBy, scene } from './steps.js';
 
 const periodsOf = async (member) =>
   (await member.list('/memberships')).map(({ startsOn, endsOn }) => [startsOn, endsOn]);
@@ -36,6 +36,50 @@ export default function memberships(server) {
       ['2031-06-10', '2031-09-10'],
       ['2031-03-10', '2031-06-10'],
     ]);
+  });
+
+  test('renewals move up behind a membership that is refunded, so they leave no gap', async () => {
+    const { club, member } = await sceneAt('2031-01-31T12:00Z');
+    const payments = [];
+    for (const periodMonths of [1, 12, 3, 6]) {
+      payments.push(await pay(member, await addPlan(club, { periodMonths }), 'card'));
+    }
+    server.clock.set('2031-02-10T12:00Z');
+    await refund(club, payments[1]);
+    assert.deepEqual((await periodsOf(member)).toSpliced(2, 1), [
+      ['2031-05-28', '2031-11-28'],
+      ['2031-02-28', '2031-05-28'],
+      ['2031-01-31', '2031-02-28'],
+    ]);
+    await refund(club, payments[0]);
+    assert.deepEqual((await periodsOf(member)).slice(0, 2), [
+      ['2031-05-10', '2031-11-10'],
+      ['2031-02-10', '2031-05-10'],
+    ]);
+  });
+
+  test('a card given up for a direct payment, which then goes through, starts the membership', async () => {
+    const { club, member } = await scene(server, { cards: 'pending' });
+    const plan = await addPlan(club);
+    const card = await pay(member, plan, 'card');
+    await member.post(`/payments/${card.id}/cancel`);
+    await pay(member, plan, 'direct');
+    server.cards.settle(card, 'paid');
+    assertHas(await readPayment(member, card), { status: 'paid', refundDue: false });
+    assert.deepEqual([(await periodsOf(member)).length, await owedBy(member)], [1, 0]);
+    assertHas((await member.list('/memberships'))[0], { status: 'active', paymentId: card.id });
+  });
+
+  test('one whose card failed stops waiting when its payment is given up, or its holder leaves', async () => {
+    const { club, member } = await scene(server, { cards: 'failed' });
+    const { id } = await pay(member, await addPlan(club), 'card');
+    await member.post(`/payments/${id}/cancel`);
+    assert.deepEqual(await member.list('/memberships'), []);
+
+    await pay(member, await addPlan(club), 'card');
+    await member.post('/club/leave');
+    await enrol(club, 'member', { person: member });
+    assert.deepEqual(await member.list('/memberships'), []);
   });
 
   test("it is expired from the day after endsOn by the club's clocks, and its holder is then listed", async () => {

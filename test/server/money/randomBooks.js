@@ -10,6 +10,7 @@ import {
   addPlan,
   bookWithPass,
   pay,
+  payByCardInstead,
   sell,
   startPayingClub,
 } from '../../support/money.js';
@@ -47,6 +48,7 @@ const providerSays =
 const MOVES = {
   payByCard: paying('card'),
   payDirectly: paying('direct'),
+  switchToCard: ({ member, sessions, pick }) => payByCardInstead(member, pick(sessions)),
   cardPays: providerSays('paid'),
   cardFails: providerSays('failed'),
   record: onPayment('post', 'record'),
@@ -129,10 +131,13 @@ async function assertMoneyMatchesGoods({ members, sessions }, payments) {
   const sorted = (rows, field) => rows.map((row) => row[field]).sort();
   const standing = (...names) => payments.filter((payment) => names.includes(standingOf(payment)));
   const confirmed = bookings.filter(({ status }) => status === 'confirmed');
+  const cardsForDebts = standing('pending').filter(({ bookingId }) =>
+    confirmed.some(({ id }) => id === bookingId),
+  );
 
   assert.deepEqual(
     sorted(
-      standing('paid', 'unpaid').filter(({ bookingId }) => bookingId),
+      [...standing('paid', 'unpaid'), ...cardsForDebts].filter(({ bookingId }) => bookingId),
       'bookingId',
     ),
     sorted(

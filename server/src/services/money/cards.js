@@ -3,6 +3,7 @@ import { later } from '../../moments.js';
 import { currentClub } from '../../repositories/clubs.js';
 import { lockStoredPayment, savePayment } from '../../repositories/payments.js';
 import { inClub } from '../../repositories/walls.js';
+import { restoreDebt } from './debts.js';
 import { tellOfMoney } from './news.js';
 import { isUnsettled, lockPayment, markPaid, markRefunded } from './settling.js';
 
@@ -35,12 +36,17 @@ async function keepWaiting(call, { id }, { providerRef, checkoutUrl }) {
   if (payment.status === 'created') await tellOfMoney(call, [payment]);
 }
 
+async function markFailed(call, payment) {
+  await savePayment(call, payment.id, { status: 'failed' });
+  await restoreDebt(call, payment);
+  await tellOfMoney(call, [payment]);
+}
+
 async function settle(call, asked, { status, providerRef }) {
   const payment = await lockPayment(call, asked);
   if (!isUnsettled(payment)) return;
   await savePayment(call, payment.id, { providerRef, checkoutUrl: null, askAt: null });
-  if (status === 'paid') await markPaid(call, payment);
-  else await tellOfMoney(call, [await savePayment(call, payment.id, { status })]);
+  await (status === 'paid' ? markPaid : markFailed)(call, payment);
 }
 
 /**

@@ -1,13 +1,16 @@
 // Memberships and passes. An `order` is a payment for one, or a free item, which has no id.
 import { localDay } from '#rules/dates.js';
-import { membershipStatus, nextPeriod, passExpiry, passStatus } from '#rules/memberships.js';
+import { membershipStatus, movedUp, nextPeriod, passExpiry, passStatus } from '#rules/memberships.js';
 import { currentClub } from '../../repositories/clubs.js';
 import {
   cancelMembershipOf,
+  deleteUnpaidMemberships,
   insertMembership,
   lastEndsOn,
+  listPaidMemberships,
   pageOfFamilyMemberships,
   pageWithoutMembership,
+  savePeriods,
   takeUnpaidMembership,
 } from '../../repositories/memberships.js';
 import { cancelPassOf, insertPass, pageOfFamilyPasses } from '../../repositories/passes.js';
@@ -41,20 +44,18 @@ export async function startHolding(call, order) {
   }
 }
 
-export const cancelHolding = (call, { id, itemType }) =>
-  itemType === 'pass' ? cancelPassOf(call, id) : cancelMembershipOf(call, id);
-
-/** Clears away what waited for payments that have just been dropped. */
-export async function forgetHoldings(call, dropped) {
-  for (const { itemType, personRef, itemId } of dropped) {
-    if (itemType === 'membership') await takeUnpaidMembership(call, personRef, itemId);
-  }
-  await tellOfMoney(call, dropped);
+/** Renewals that waited behind a cancelled membership move up, so that what is paid for has no gap. */
+export async function cancelHolding(call, { id, itemType, personRef }) {
+  if (itemType === 'pass') return cancelPassOf(call, id);
+  await cancelMembershipOf(call, id);
+  return savePeriods(call, movedUp(await listPaidMemberships(call, personRef), await clubToday(call)));
 }
 
 /** People who leave owe nothing for a membership or pass that never started. */
-export const dropPurchases = async (call, personRefs) =>
-  forgetHoldings(call, await dropPurchasesOf(call, personRefs));
+export async function dropPurchases(call, personRefs) {
+  await deleteUnpaidMemberships(call, personRefs);
+  await tellOfMoney(call, await dropPurchasesOf(call, personRefs));
+}
 
 const withStatus = (pageOf, statusOf) => async (call, query) => {
   const [{ items, next }, today] = await Promise.all([pageOf(call, query), clubToday(call)]);

@@ -5,7 +5,7 @@ import { findBooking } from '../../repositories/bookingLists.js';
 import { choosePass, findLatestBooking } from '../../repositories/bookings.js';
 import { currentClub } from '../../repositories/clubs.js';
 import { lockPasses } from '../../repositories/passes.js';
-import { dropPaymentsFor } from '../../repositories/payments.js';
+import { dropPaymentsFor, findOpenPayment } from '../../repositories/payments.js';
 import { lockSession } from '../../repositories/sessions.js';
 import { bookPlaces, peopleToBook } from '../bookings.js';
 import { givePlaces, settlePlaces } from '../bookingStates.js';
@@ -24,10 +24,12 @@ async function demandUsablePass(call, session, { personRef, passId }) {
   if (status !== 'active') throw conflict(`pass_${status}`, WHY_NOT[status]);
 }
 
-const canTakePass = (booking, passId) =>
-  booking?.status === 'pending_payment' || (booking?.status === 'waitlisted' && booking.passId !== passId);
+async function canTakePass(call, { status, sessionId, personRef, passId: chosen }, passId) {
+  if (status === 'confirmed') return Boolean(await findOpenPayment(call, { itemId: sessionId, personRef }));
+  return status === 'pending_payment' || (status === 'waitlisted' && chosen !== passId);
+}
 
-/** Books with a pass, or puts it to the person's held or waiting booking. A use is spent only on a place. */
+/** Books with a pass, or puts it to the person's unpaid or waiting booking. A use is spent only on a place. */
 export async function bookWithPass(call, { id }, { personRef, passId }) {
   await peopleToBook(call, [personRef]);
   const session = await lockSession(call, id);
@@ -35,13 +37,14 @@ export async function bookWithPass(call, { id }, { personRef, passId }) {
   await demandUsablePass(call, session, { personRef, passId });
 
   const latest = await findLatestBooking(call, id, personRef);
-  const [booking] = canTakePass(latest, passId)
-    ? [latest]
-    : await bookPlaces(call, session, { personRefs: [personRef] });
+  const [booking] =
+    latest && (await canTakePass(call, latest, passId))
+      ? [latest]
+      : await bookPlaces(call, session, { personRefs: [personRef] });
   if (booking.price > 0) {
     await choosePass(call, booking.id, passId);
     await dropPaymentsFor(call, [booking.id]);
-    if (booking.status === 'pending_payment') await givePlaces(call, [{ ...booking, passId }]);
+    if (booking.status !== 'waitlisted') await givePlaces(call, [{ ...booking, passId }]);
   }
   return findBooking(call, booking.id);
 }

@@ -1,8 +1,9 @@
 import { addMonths } from '#rules/dates.js';
 import { LIMITS } from '#rules/limits.js';
 import { conflict } from '../../refusals.js';
-import { choosePass, findStoredBooking } from '../../repositories/bookings.js';
+import { choosePass } from '../../repositories/bookings.js';
 import { currentClub } from '../../repositories/clubs.js';
+import { deleteUnpaidMembershipOf } from '../../repositories/memberships.js';
 import { hasHadPass } from '../../repositories/passes.js';
 import { findPayment } from '../../repositories/paymentLists.js';
 import { dropPayment, findRepeated, findStoredPayment, insertPayment } from '../../repositories/payments.js';
@@ -10,7 +11,8 @@ import { givePlaces } from '../bookingStates.js';
 import { demand } from '../demand.js';
 import { readableCode } from '../joinCodes.js';
 import { followCardPayment } from './cards.js';
-import { clubToday, expectHolding, forgetHoldings, periodOf, startHolding } from './holdings.js';
+import { isForConfirmedBooking, replacesDebt, restoreDebt } from './debts.js';
+import { clubToday, expectHolding, periodOf, startHolding } from './holdings.js';
 import { findOwnItem, lockItem } from './items.js';
 import { paymentMethods } from './methods.js';
 import { tellOfMoney } from './news.js';
@@ -59,7 +61,7 @@ export async function openPayment(call, item) {
     ...{ userId, payerName, personRef, itemType, itemId, itemName, months, uses, amount, method },
     bookingId: booking?.id,
     fee: byCard ? (await currentClub(call)).platformFeeFlat : 0,
-    status: byCard || booking ? 'created' : 'pending',
+    status: byCard || booking?.status === 'waitlisted' ? 'created' : 'pending',
     reference: readableCode(REFERENCE_LENGTH),
     askAt: byCard ? call.now : null,
   });
@@ -86,7 +88,7 @@ async function paymentIdFor(call, purchase, askedAt) {
   await lockItem(call, purchase);
   const item = await findOwnItem(call, purchase);
   const repeated = await findRepeated(call, item, askedAt);
-  if (repeated) return repeated.id;
+  if (repeated && !replacesDebt(item, repeated)) return repeated.id;
 
   await demandPayable(call, item);
   if (item.amount === 0) {
@@ -96,6 +98,7 @@ async function paymentIdFor(call, purchase, askedAt) {
   if (!paymentMethods(call, await currentClub(call)).includes(item.method)) {
     throw conflict('method_unavailable', NOT_OFFERED[item.method]);
   }
+  if (repeated) await dropPayment(call, repeated.id);
   return (await openPayment(call, item)).id;
 }
 
@@ -118,11 +121,13 @@ export function demandOwnPayment(call, { userId }) {
 /** Gives up an unpaid payment, to pay in another way or not to buy at all. */
 export async function abandonPayment(call, asked) {
   demandOwnPayment(call, asked);
-  const { id, paidAt, dropped, bookingId } = await lockPayment(call, asked);
-  if (paidAt) throw conflict('already_paid', 'This has already been paid');
-  if (!dropped && bookingId && (await findStoredBooking(call, bookingId))?.status === 'confirmed') {
+  const payment = await lockPayment(call, asked);
+  if (payment.paidAt) throw conflict('already_paid', 'This has already been paid');
+  if (payment.method === 'direct' && (await isForConfirmedBooking(call, payment))) {
     throw conflict('still_booked', 'This is owed for a booking. Cancel the booking instead.');
   }
-  await forgetHoldings(call, await dropPayment(call, id));
-  return findPayment(call, id);
+  if (await dropPayment(call, payment.id)) await restoreDebt(call, payment);
+  await deleteUnpaidMembershipOf(call, payment.id);
+  await tellOfMoney(call, [payment]);
+  return findPayment(call, payment.id);
 }

@@ -1,5 +1,6 @@
 // Committee's record of cash and transfers.
 import { conflict } from '../../refusals.js';
+import { findActivePerson } from '../../repositories/members.js';
 import { lockPassOf } from '../../repositories/passes.js';
 import { findPayment } from '../../repositories/paymentLists.js';
 import { dropPayment, findOpenPayment, findRepeated, savePayment } from '../../repositories/payments.js';
@@ -53,16 +54,17 @@ async function takeHoldingBack(call, payment) {
     );
   }
   await cancelHolding(call, payment);
-  await expectHolding(call, payment);
 }
 
 /** Puts a payment that was recorded by mistake back as it was. */
 export async function undoRecord(call, asked) {
   const payment = await lockDirectPayment(call, asked);
   if (payment.status !== 'paid') throw conflict('not_paid', "This isn't recorded as paid");
-  // A deleted person's membership or pass went with them, so nothing is left to owe for.
-  const dropped = payment.dropped || (!payment.bookingId && !payment.personRef);
-  if (!dropped && !payment.bookingId) await takeHoldingBack(call, payment);
+  const boughtHolding = !payment.dropped && !payment.bookingId;
+  if (boughtHolding) await takeHoldingBack(call, payment);
+  // Someone who has gone owes nothing for a membership or pass that they do not have.
+  const dropped = boughtHolding ? !(await findActivePerson(call, payment.personRef)) : payment.dropped;
+  if (!dropped) await expectHolding(call, payment);
   await savePayment(call, payment.id, {
     status: dropped ? 'failed' : 'pending',
     dropped,

@@ -3,6 +3,7 @@ import { isOpen } from '#rules/places.js';
 import { holdActivePeople } from '../../repositories/bookablePeople.js';
 import { findStoredBooking, standingBookings } from '../../repositories/bookings.js';
 import {
+  dropOpenPayment,
   dropPaymentsFor,
   findPaymentKeptFor,
   lockStoredPayment,
@@ -59,7 +60,9 @@ async function buyPlace(call, payment) {
 }
 
 async function buyHolding(call, payment) {
-  if (payment.dropped || !payment.personRef) return false;
+  if (!payment.personRef) return false;
+  // One that was given up for another way to pay takes that one's place, if it is still unpaid.
+  if (payment.dropped && !(await dropOpenPayment(call, payment))) return false;
   await startHolding(call, payment);
   return true;
 }
