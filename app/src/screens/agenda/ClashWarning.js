@@ -1,19 +1,18 @@
 import { whoTakesPart } from '#rules/agenda.js';
-import { formatShortDay, localDay } from '#rules/dates.js';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Text } from '../../components/Text';
 import { useClashes } from '../../services/agenda';
-import { dotted, timesOf } from '../../utils/words';
+import { dayAndTimesOf } from '../../utils/words';
 
 const MOST_SHOWN = 3;
 
 function Clash({ clash }) {
-  const { people, title, clubName, startsAt, timeZone } = clash;
+  const { people, title, clubName, timeZone } = clash;
   return (
     <View>
       <Text variant="label">{`${whoTakesPart(people)}: ${title} at ${clubName}`}</Text>
-      <Text>{dotted(formatShortDay(localDay(startsAt, timeZone)), timesOf(clash, timeZone))}</Text>
+      <Text>{dayAndTimesOf(clash, timeZone)}</Text>
     </View>
   );
 }

@@ -10,8 +10,9 @@ import { useAccount } from '../../context/AccountContext';
 import { useClub } from '../../context/ClubContext';
 import { useLatestAnnouncements, useThread } from '../../services/threads';
 import { space } from '../../theme';
+import { dayAndTime } from '../../utils/words';
 import { isUnread } from './thread/entries';
-import { authorOf, dayAndTime } from './words';
+import { authorOf } from './words';
 
 function Announcements({ items, now }) {
   const navigation = useNavigation();
@@ -30,7 +31,7 @@ function Announcements({ items, now }) {
           <View style={styles.byline}>
             <IconTile icon="bullhorn-outline" tone="gold" size={36} />
             <View style={layout.fill}>
-              <Text variant="cardTitle" numberOfLines={1}>
+              <Text variant="cardTitle" colour="navy" numberOfLines={1}>
                 {authorOf(message)}
               </Text>
               <Text variant="meta">{dayAndTime(message.sentAt, now, timeZone)}</Text>

@@ -17,7 +17,8 @@ import { useClub } from '../../context/ClubContext';
 import { useReports, useSettleReport } from '../../services/moderation';
 import { colours, radius, space } from '../../theme';
 import { useNow } from '../../utils/useNow';
-import { authorOf, dayAndTime, deletionQuestion } from './words';
+import { dayAndTime } from '../../utils/words';
+import { authorOf, deletionQuestion } from './words';
 
 const FILTERS = [
   { value: false, label: 'To look at' },

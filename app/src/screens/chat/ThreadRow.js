@@ -9,7 +9,8 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../context/AccountContext';
 import { useClub } from '../../context/ClubContext';
 import { colours, radius, space } from '../../theme';
-import { authorOf, dayAndTime, dayOrTime, DELETED } from './words';
+import { dayAndTime } from '../../utils/words';
+import { authorOf, dayOrTime, DELETED } from './words';
 
 const TILE = 48;
 

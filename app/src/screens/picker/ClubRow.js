@@ -1,4 +1,3 @@
-import { deviceTimeZone, formatTime, localDay, relativeDay, zoneNote } from '#rules/dates.js';
 import { formatMoney } from '#rules/money.js';
 import { ROLE_NAMES } from '#rules/permissions.js';
 import { StyleSheet, View } from 'react-native';
@@ -9,21 +8,20 @@ import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { space } from '../../theme';
+import { dayAndTime, dotted, namesOf } from '../../utils/words';
 import { UnsentPills } from '../register/unsent';
 
 function whoIsIn({ role, dependants, guardianOnly }) {
-  const children = dependants.map((child) => child.name).join(', ');
-  return children ? `${ROLE_NAMES[role]} · ${guardianOnly ? 'for' : 'with'} ${children}` : ROLE_NAMES[role];
+  const children = dependants.length > 0 && `${guardianOnly ? 'for' : 'with'} ${namesOf(dependants)}`;
+  return dotted(ROLE_NAMES[role], children);
 }
 
 function Next({ next: { title, startsAt, duty }, timeZone }) {
-  const day = relativeDay(localDay(startsAt, timeZone), localDay(new Date(), timeZone));
-  const when = [day, formatTime(startsAt, timeZone), zoneNote(startsAt, timeZone, deviceTimeZone())];
   return (
     <View style={styles.next}>
       <Icon name={duty ? 'clipboard-check-outline' : 'calendar-check-outline'} size={16} colour="quiet" />
       <Text variant="meta" numberOfLines={2} style={styles.nextWords}>
-        {`${when.filter(Boolean).join(' ')} · ${duty ? 'Coaching: ' : ''}${title}`}
+        {dotted(dayAndTime(startsAt, new Date(), timeZone), duty ? `Coaching: ${title}` : title)}
       </Text>
     </View>
   );

@@ -1,4 +1,3 @@
-import { formatWhen } from '#rules/dates.js';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { Button } from '../../components/Button';
@@ -11,6 +10,7 @@ import { useClub } from '../../context/ClubContext';
 import { useRegister } from '../../services/registers';
 import { onForeground } from '../../utils/foreground';
 import { uniqueKey } from '../../utils/uniqueKey';
+import { dayAndTimesOf } from '../../utils/words';
 import { Counts } from './Counts';
 import { RegisterNotices } from './RegisterNotices';
 import { RegisterRow } from './RegisterRow';
@@ -46,7 +46,6 @@ function useWalkInButton(navigation, setAdding) {
 }
 
 function RegisterPage({ navigation, register, offlineBar }) {
-  const { title, startsAt, endsAt } = register;
   const { timeZone } = useClub();
   const marking = useMarking(register);
   const [adding, setAdding] = useState(false);
@@ -62,7 +61,7 @@ function RegisterPage({ navigation, register, offlineBar }) {
         keyOf={({ personRef }) => personRef}
         header={
           <>
-            <Hero card eyebrow={formatWhen(startsAt, endsAt, timeZone)} title={title} />
+            <Hero card eyebrow={dayAndTimesOf(register, timeZone)} title={register.title} />
             <RegisterNotices register={register} local={marking.local} />
             {register.people.length > SEARCH_ABOVE && (
               <SearchField label="Find on the register" value={typed} onChange={setTyped} />

@@ -1,4 +1,3 @@
-import { formatWhen } from '#rules/dates.js';
 import { hasEnded, isOpen } from '#rules/places.js';
 import { useState } from 'react';
 import { Hero } from '../../components/Hero';
@@ -13,7 +12,7 @@ import { useAttendees, useBook } from '../../services/bookings';
 import { purchaseFor } from '../../services/payments';
 import { useSession } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
-import { takeUp } from '../../utils/words';
+import { dayAndTimesOf, takeUp } from '../../utils/words';
 import { useAskToRecord } from '../money/useAskToRecord';
 import { BookingRow } from './BookingRow';
 import { useAskToCancel } from './useAskToCancel';
@@ -64,7 +63,7 @@ function AttendeeList({ session }) {
       icon: 'account-plus',
       onPress: () => setSearching(true),
     };
-  const when = formatWhen(session.startsAt, session.endsAt, timeZone);
+  const when = dayAndTimesOf(session, timeZone);
   const actionsFor = (booking) => (
     <>
       <RecordButton session={session} booking={booking} />

@@ -11,7 +11,7 @@ import { useClub } from '../../../context/ClubContext';
 import { useSetMuted } from '../../../services/threads';
 import { colours, space } from '../../../theme';
 import { useNow } from '../../../utils/useNow';
-import { dayAndTime } from '../words';
+import { dayAndTime } from '../../../utils/words';
 
 export function MuteButton({ threadId, muted }) {
   const snackbar = useSnackbar();

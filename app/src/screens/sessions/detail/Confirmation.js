@@ -1,4 +1,3 @@
-import { formatShortDay, localDay } from '#rules/dates.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -10,7 +9,7 @@ import { usePushOffer } from '../../../components/usePushOffer';
 import { useClub } from '../../../context/ClubContext';
 import { purchaseFor } from '../../../services/payments';
 import { colours } from '../../../theme';
-import { counted, dotted, timesOf } from '../../../utils/words';
+import { counted, dayAndTimesOf } from '../../../utils/words';
 import { BookingRow } from '../BookingRow';
 
 // The first that fits any of the bookings speaks for them all.
@@ -49,7 +48,7 @@ export function Confirmation({ session, bookings, onClose }) {
   const { icon, title, next } = OUTCOMES.find((outcome) =>
     nearest.some(({ status }) => status === outcome.status),
   );
-  const when = dotted(formatShortDay(localDay(session.startsAt, timeZone)), timesOf(session, timeZone));
+  const when = dayAndTimesOf(session, timeZone);
 
   function close() {
     onClose();
