@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './test/browser/support/chromium.js';
+import { chromiumOptions, lightChromiumOptions } from './test/browser/support/chromium.js';
 
 export default defineConfig({
   globalSetup: './test/browser/support/beforeRun.js',
@@ -14,7 +14,6 @@ export default defineConfig({
   // It is all plain JavaScript, so there is nothing to compile.
   build: { external: ['**/*'] },
   use: {
-    launchOptions: chromiumOptions(),
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/London',
@@ -23,7 +22,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'browser', testDir: 'test/browser' },
-    { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'browser', testDir: 'test/browser', use: { launchOptions: lightChromiumOptions() } },
+    { name: 'screenshots', testDir: 'test/screenshots', use: { launchOptions: chromiumOptions() } },
   ],
 });

@@ -7,11 +7,7 @@ const NEW_PASSWORD = 'kettle badger lantern';
 const NO_CLUB = "You're not in any club yet";
 const WELCOME = 'New to Hatstand?';
 
-const using = (page) => ({
-  ...handsOn(page),
-  page,
-  see: (text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
-});
+const using = (page) => ({ ...handsOn(page), page });
 
 test('a forgotten password is reset with a mailed code', async ({ page, server, expectInConsole }) => {
   expectInConsole(/status of 40[01]/);

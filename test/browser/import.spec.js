@@ -9,9 +9,6 @@ async function choose(page, name, buffer) {
   await (await chooser).setFiles({ name, buffer, mimeType: 'application/vnd.ms-excel' });
 }
 
-const seeing = (page) => (text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-
 test("a new club's guide leads from a file to invitations, and its export imports again", async ({
   server,
   openAs,
@@ -20,7 +17,7 @@ test("a new club's guide leads from a file to invitations, and its export import
   const [club, email] = [await startClub(await signUp(server)), newAddress()];
   const file = `Squad\r\nName;E-mail;Role\r\nZoë O'Neill;${email};Treasurer\r\nSam;${club.founder.email};\r\nBo;nowhere;\r\n`;
   const page = await openAs(club.founder, `/c/${club.id}`);
-  const [{ press }, see] = [handsOn(page), seeing(page)];
+  const { press, see } = handsOn(page);
   await press('Bring people in');
   await press('Import people');
 
@@ -57,7 +54,7 @@ test('pasted rows are kept for mending, and nothing is sent until the date quest
   const [club, email] = [await startClub(await signUp(server)), newAddress()];
   const rows = `Name\tDOB\tParent e-mail\nTom Nair\t03/04/2017\t${email}`;
   const page = await openAs(club.founder, `/c/${club.id}/manage`);
-  const [{ press, type }, see] = [handsOn(page), seeing(page)];
+  const { press, type, see } = handsOn(page);
   await press('Import people');
   await press('Paste rows');
   await type('Rows', rows);

@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { bookedMember } from '../support/notifications.js';
 import { signUp, startClub } from '../support/people.js';
 import { expect, test } from './fixtures.js';
+import { axeViolations } from './support/axe.js';
 
 const SETTINGS = '/account/notifications';
 
@@ -58,7 +58,7 @@ test('a mail unsubscribes its reader signed out, and the app can undo that', asy
   const { member, edit } = await bookedMember(await startClub(await signUp(server)));
   await edit({ venue: 'Room 1' });
   await page.setContent((await server.mailbox.next(member.email, /Room 1/)).html);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await axeViolations(page)).toEqual([]);
   await page.getByRole('link', { name: 'Unsubscribe' }).click();
   await page.getByRole('button', { name: 'Unsubscribe' }).click();
   await expect(page.getByRole('heading', { name: 'You have unsubscribed' })).toBeVisible();

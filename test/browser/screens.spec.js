@@ -1,18 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { listScreens } from '../support/screens.js';
 import { expect } from './fixtures.js';
+import { axeViolations } from './support/axe.js';
 import { resize, test } from './support/screenFixtures.js';
-
-async function axeViolations(page) {
-  // The app has no frames, and the other mode opens a second page for each run.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
-  );
-}
 
 /** The text of whatever crosses a side of the window, leaving out strips that are meant to scroll sideways. */
 function partsOverTheEdge() {

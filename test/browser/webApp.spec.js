@@ -6,6 +6,7 @@ import { writeServiceWorker } from '../../scripts/serviceWorker.js';
 import { addSession, signUp, startClub } from '../support/people.js';
 import { assetsAmong, bytesOf, watchingReplies } from '../support/replies.js';
 import { test as base, expect } from './fixtures.js';
+import { chromiumOptions } from './support/chromium.js';
 import { installed } from './support/frame.js';
 
 const SERVER_DOWN = /net::ERR_CONNECTION_|status of 503/;
@@ -26,6 +27,13 @@ const test = base.extend({
     rmSync(folder, { recursive: true, force: true });
   },
 
+  /** A page in the whole of Chromium. Its headless shell finds no fault with any web app. */
+  fullPage: async ({ playwright }, use) => {
+    const browser = await playwright.chromium.launch(chromiumOptions());
+    await use(await browser.newPage());
+    await browser.close();
+  },
+
   /** Each reply that the server sends, the service worker's included. */
   replies: ({}, use) => watchingReplies(use),
 });
@@ -43,10 +51,10 @@ async function makeNextRelease(folder) {
   await compressFolder(folder, { quick: true });
 }
 
-test('Chromium finds the web app fit to install', async ({ page, context }) => {
+test('Chromium finds the web app fit to install', async ({ fullPage: page }) => {
   await page.goto('/');
   await installed(page);
-  const devTools = await context.newCDPSession(page);
+  const devTools = await page.context().newCDPSession(page);
   const { errors, manifest } = await devTools.send('Page.getAppManifest');
   expect(errors).toEqual([]);
   expect(manifest.name).toBe('Hatstand');

@@ -3,14 +3,14 @@ import { delimiter, join } from 'node:path';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-const onPath = () =>
-  NAMES.flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name))).find(
-    existsSync,
-  );
+const onPath = (names) =>
+  names
+    .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
+    .find(existsSync);
 
 /** How Playwright launches this machine's own Chromium, with none of its calls home. */
-export function chromiumOptions() {
-  const executablePath = process.env.CHROMIUM ?? onPath();
+export function chromiumOptions(names = NAMES) {
+  const executablePath = process.env.CHROMIUM ?? onPath(names);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM to its path.');
   return {
     executablePath,
@@ -24,3 +24,6 @@ export function chromiumOptions() {
     ],
   };
 }
+
+/** Prefers Chromium's headless shell. It draws no window around a page, which saves a second on each. */
+export const lightChromiumOptions = () => chromiumOptions(['chromium-headless-shell', ...NAMES]);

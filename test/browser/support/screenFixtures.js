@@ -1,5 +1,5 @@
 import { SAMPLE_ENV } from '../../../dev/fillSamples.js';
-import { test as base, expect } from '../fixtures.js';
+import { test as base } from '../fixtures.js';
 import { sampleDatabaseFor, samplesFor } from './keptSamples.js';
 import { handsOn } from './hands.js';
 
@@ -42,8 +42,9 @@ export const test = base.extend({
       expectInConsole(/status of 4\d\d/);
       const { person, path, takeSteps, shows } = await screen.prepare(samples);
       const page = await openAs(person, path);
-      await takeSteps(handsOn(page));
-      await expect(page.getByText(shows).filter({ visible: true }).first()).toBeVisible();
+      const { press, type, see } = handsOn(page);
+      await takeSteps({ press, type });
+      await see(shows);
       await page.mouse.move(0, 0);
       return { page, person, path };
     }),
