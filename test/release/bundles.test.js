@@ -12,14 +12,21 @@ const BYTECODE = process.platform === 'linux' && process.arch === 'arm64' ? ['--
 
 const exported = scratchFolder();
 
-before(() =>
-  expo(['export', '--platform', 'all', '--source-maps', ...BYTECODE, '--output-dir', exported], {
-    env: { EXPO_PUBLIC_SERVER_URL: SERVER_URL },
-  }),
-);
+function exportFor(platforms, env) {
+  const chosen = platforms.flatMap((platform) => ['--platform', platform]);
+  const folder = join(exported, platforms.join('-'));
+  return expo(['export', ...chosen, '--source-maps', ...BYTECODE, '--output-dir', folder], { env });
+}
+
+before(async () => {
+  // The web app calls its own origin. Without an address, Metro reuses what it compiled for app/dist.
+  await exportFor(['web']);
+  await exportFor(['ios', 'android'], { EXPO_PUBLIC_SERVER_URL: SERVER_URL });
+});
 
 function bundleFor(platform) {
-  const [map] = filesIn(join(exported, '_expo/static/js', platform)).filter((file) => file.endsWith('.map'));
+  const folder = join('_expo/static/js', platform);
+  const map = filesIn(exported).find((file) => file.includes(folder) && file.endsWith('.map'));
   const { sources } = JSON.parse(readFileSync(map));
   return {
     code: readFileSync(map.replace(/\.map$/, '')),
