@@ -175,6 +175,15 @@ export default function inviting(server) {
     assert.deepEqual([await invitationsTo(flooded, other), (await open()).length], [[10, 1], 2]);
   });
 
+  test('a coach who has an invitation for a child is exported once, as a coach', async () => {
+    const club = await newClub();
+    const coach = await enrol(club, 'coach');
+    await bringIn(club, sheet(childOf(coach, 'Wren Taylor')));
+    const { people, problems } = await bringIn(await newClub(), await club.founder.get('/members/export'));
+    const family = people.filter(({ email }) => email === coach.email);
+    assert.deepEqual([family.map(({ role }) => role), problems], [['coach', 'member'], []]);
+  });
+
   test('importing a new child does not let their removed sibling back in', async () => {
     const club = await newClub();
     const parent = await enrol(club);

@@ -19,7 +19,12 @@ function peopleInvitedBy({ children, ...adult }) {
 
 export async function exportPeople(call) {
   const here = (await listRoll(call)).filter(({ status }) => status === 'active');
-  const invited = (await listInvitations(call)).filter(({ open }) => open).flatMap(peopleInvitedBy);
+  const addressesHere = new Set(here.map(({ email }) => email));
+  const invited = (await listInvitations(call))
+    .filter(({ open }) => open)
+    .flatMap(peopleInvitedBy)
+    // Someone in the club may have an invitation for a child.
+    .filter(({ child, email }) => child || !addressesHere.has(email));
   const everyone = { items: [...here, ...invited], next: null };
   return { filename: 'people.csv', content: csvOfPages(COLUMNS, () => everyone) };
 }
