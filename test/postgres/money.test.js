@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { addToSums } from '../../server/src/repositories/paymentSums.js';
+import { inClub } from '../../server/src/repositories/walls.js';
 import { assertBooksBalance, makeMove, movesOf, openBooks } from '../server/money/randomBooks.js';
 import { scene } from '../server/money/steps.js';
 import { book, cancelBooking } from '../support/bookings.js';
-import { addPlan, bookAndPay, pay, readPayment } from '../support/money.js';
+import { addPlan, bookAndPay, pay, readPayment, refund } from '../support/money.js';
 import { assertLastUseBuysOne, assertRefundsMakeOne } from '../support/moneyRaces.js';
 import { signUp } from '../support/people.js';
 import { startServerWithStandIns } from '../support/standIns.js';
@@ -58,6 +60,24 @@ test('money that arrives as its booking is cancelled ends up on the list of refu
     await Promise.all([readPayment(member, payment), cancelBooking(member.via(second), booking)]);
   }
   assert.equal((await club.founder.get('/payments/totals')).toRefund, 8 * 550);
+});
+
+test('the totals are exact while payments are refunded and added up at once', async () => {
+  const { club, member } = await scene(server);
+  const payments = await Promise.all(
+    onBoth(member).map(async (device) => pay(device, await addPlan(club), 'card')),
+  );
+  const everything = { before: server.clock.after({ hours: 1 }), limit: 100 };
+  const addUp = () =>
+    server.transaction((call) => inClub(call, club.id, (inside) => addToSums(inside, everything)));
+  await Promise.all(
+    payments.map(async (payment) => {
+      await Promise.all([addUp(), refund(club, payment)]);
+      const [{ taken }] = await Promise.all([club.founder.get('/payments/totals'), addUp()]);
+      assert.equal(taken, 8 * 9000);
+    }),
+  );
+  assert.equal((await club.founder.get('/payments/totals')).refunds, 8 * 9000);
 });
 
 test('the books balance after random moves that are made eight at a time', async () => {

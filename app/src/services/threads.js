@@ -1,12 +1,14 @@
 import { useClubList, useClubMutation, useClubQuery } from './queries';
 
-export const ALL_THREADS = { path: '/threads', list: true };
+// Chat suggests a few quiet threads itself, under a heading of their own.
+export const ALL_THREADS = { path: '/threads', params: { withQuiet: false }, list: true };
 export const LATEST_ANNOUNCEMENTS = { path: '/announcements', params: { limit: 2 }, list: true };
 
 const COUNTS = { changes: ['threads', 'clubs'] };
 
 /** `params` may have `unread`. */
-export const useThreads = (params) => useClubList(ALL_THREADS.path, { params });
+export const useThreads = (params) =>
+  useClubList(ALL_THREADS.path, { params: { ...ALL_THREADS.params, ...params } });
 
 export const useThread = (id) => useClubQuery(`/threads/${encodeURIComponent(id)}`);
 

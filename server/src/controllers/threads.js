@@ -10,9 +10,10 @@ const threadInPath = (call, { params }) => findThread(call, params.id);
 export default [
   {
     route: 'GET /threads',
-    summary: 'List the announcements, then the threads that have messages, latest first',
+    summary:
+      'List the announcements, the threads that have messages, and then those of other upcoming sessions',
     ...reading,
-    query: pageQuery.extend({ unread: z.stringbool().optional() }),
+    query: pageQuery.extend({ unread: z.stringbool().optional(), withQuiet: z.stringbool().default(true) }),
     reply: pageOf(thread),
     handle: (call, { query }) => browseThreads(call, query),
   },

@@ -12,7 +12,7 @@ const isPlaceOn = (sessionId) =>
 
 /** A condition: the user follows this thread. `readers` is their row of it, if they have one. */
 export const isFollowedBy = (userId) => sql`(
-  ${threads.kind} = 'announcements' or ${readers.hasPosted} or ${sessions.coachId} = ${userId}
+  ${threads.subjectId} is null or ${readers.hasPosted} or ${sessions.coachId} = ${userId}
   or exists (select from ${bookings} where ${isPlaceOn(threads.id)} and ${inFamily(bookings.personRef, userId)})
 ) is true`;
 

@@ -8,15 +8,12 @@ import { idsOf } from '../rows.js';
 import { matching } from './memberList.js';
 import { pagedBy } from './paging.js';
 
-const newestFirst = pagedBy({ datedAt: payments.datedAt, id: payments.id }, { descending: true });
-
 const SHOWN = {
   paid: sql`${payments.status} = 'paid'`,
   unpaid: and(sql`${payments.status} = 'pending'`, not(payments.dropped)),
   toRefund: awaitsRefund(payments),
   refunded: sql`${payments.status} = 'refunded'`,
 };
-const wasTaken = or(SHOWN.paid, SHOWN.refunded);
 
 // As subqueries, these are looked up only for the rows of the page.
 const selectPayments = (db) =>
@@ -50,7 +47,7 @@ async function found({ db, clubId }, search) {
   );
 }
 
-async function fitting(call, { userId, itemType, itemId, personRef, since, before, show, search }) {
+export async function fitting(call, { userId, itemType, itemId, personRef, since, before, show, search }) {
   const conditions = [
     userId && eq(payments.userId, userId),
     itemType && eq(payments.itemType, itemType),
@@ -64,13 +61,21 @@ async function fitting(call, { userId, itemType, itemId, personRef, since, befor
   return and(eq(payments.clubId, call.clubId), ...conditions.filter(Boolean));
 }
 
-export async function pageOfPayments(call, { after, limit, ...filters }) {
-  const rows = await selectPayments(call.db)
-    .where(and(await fitting(call, filters), newestFirst.after(after)))
-    .orderBy(...newestFirst.order)
-    .limit(limit + 1);
-  return newestFirst.page(rows, limit);
+function pagesBy(time) {
+  const newestFirst = pagedBy({ [time]: payments[time], id: payments.id }, { descending: true });
+  return async (call, { after, limit, ...filters }) => {
+    const rows = await selectPayments(call.db)
+      .where(and(await fitting(call, filters), newestFirst.after(after)))
+      .orderBy(...newestFirst.order)
+      .limit(limit + 1);
+    return newestFirst.page(rows, limit);
+  };
 }
+
+export const pageOfPayments = pagesBy('datedAt');
+
+/** A payment keeps its place in this order when it is paid, so the pages together hold each exactly once. */
+export const pageOfPaymentsAsStarted = pagesBy('createdAt');
 
 const latestFirst = pagedBy({ startsAt: sessions.startsAt, id: sessions.id }, { descending: true });
 
@@ -84,22 +89,4 @@ export async function pageOfPaidSessions({ db, clubId }, { after, limit }) {
     .orderBy(...latestFirst.order)
     .limit(limit + 1);
   return latestFirst.page(rows, limit);
-}
-
-const sumOf = (column, condition) => sql`coalesce(sum(${column}) filter (where ${condition}), 0)`;
-const countOf = (condition) => sql`count(*) filter (where ${condition})`;
-
-export async function sumPayments(call, filters) {
-  const [totals] = await call.db
-    .select({
-      taken: sumOf(payments.amount, wasTaken),
-      fees: sumOf(payments.fee, wasTaken),
-      refunds: sumOf(payments.amount, SHOWN.refunded),
-      unpaid: sumOf(payments.amount, SHOWN.unpaid),
-      toRefund: sumOf(payments.amount, SHOWN.toRefund),
-      counts: Object.fromEntries(Object.entries(SHOWN).map(([name, shown]) => [name, countOf(shown)])),
-    })
-    .from(payments)
-    .where(await fitting(call, filters));
-  return { ...totals, net: totals.taken - totals.fees - totals.refunds };
 }

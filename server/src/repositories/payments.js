@@ -44,18 +44,20 @@ export const insertPayment = ({ db, clubId, now }, payment) =>
 export const savePayment = ({ db }, id, changes) => first(change(db, changes, eq(payments.id, id)));
 
 // A card payment may yet go through, so only the adapter can say that it has failed.
-const DROPPED = {
-  dropped: true,
+const droppedAt = (now) => ({
+  droppedAt: now,
   checkoutUrl: null,
   status: sql`case when ${payments.method} = 'direct' then 'failed' else ${payments.status} end`,
-};
+});
 
-export const dropPayment = ({ db }, id) => first(change(db, DROPPED, and(eq(payments.id, id), isOpen)));
+export const dropPayment = ({ db, now }, id) =>
+  first(change(db, droppedAt(now), and(eq(payments.id, id), isOpen)));
 
-export const dropOpenPayment = ({ db }, item) => first(change(db, DROPPED, and(forItem(item), isOpen)));
+export const dropOpenPayment = ({ db, now }, item) =>
+  first(change(db, droppedAt(now), and(forItem(item), isOpen)));
 
-export const dropPaymentsFor = ({ db }, bookingIds) =>
-  change(db, DROPPED, and(forBookings(bookingIds), isOpen));
+export const dropPaymentsFor = ({ db, now }, bookingIds) =>
+  change(db, droppedAt(now), and(forBookings(bookingIds), isOpen));
 
 export function reopenDirectPayment({ db }, bookingId) {
   const latest = db
@@ -64,17 +66,17 @@ export function reopenDirectPayment({ db }, bookingId) {
     .where(and(forBookings([bookingId]), eq(payments.method, 'direct'), eq(payments.status, 'failed')))
     .orderBy(desc(payments.createdAt))
     .limit(1);
-  return change(db, { status: 'pending', dropped: false }, inArray(payments.id, latest));
+  return change(db, { status: 'pending', droppedAt: null }, inArray(payments.id, latest));
 }
 
 /** Drops what these people had yet to pay for memberships and passes. */
-export function dropPurchasesOf({ db, clubId }, personRefs) {
+export function dropPurchasesOf({ db, clubId, now }, personRefs) {
   const theirs = and(inArray(payments.personRef, personRefs), eq(payments.clubId, clubId));
-  return change(db, DROPPED, and(theirs, ne(payments.itemType, 'session'), isOpen));
+  return change(db, droppedAt(now), and(theirs, ne(payments.itemType, 'session'), isOpen));
 }
 
-export const markForRefund = ({ db }, bookingIds, refund) =>
-  change(db, { dropped: true, refund }, and(forBookings(bookingIds), isKept));
+export const markForRefund = ({ db, now }, bookingIds, refund) =>
+  change(db, { droppedAt: now, refund }, and(forBookings(bookingIds), isKept));
 
 /** The direct payments that were chosen for these bookings on the waitlist fall due. */
 export const callInDirectPayments = ({ db }, bookingIds) =>

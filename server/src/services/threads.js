@@ -2,7 +2,7 @@ import { allowedActions } from '#rules/permissions.js';
 import { conflict } from '../refusals.js';
 import { deleteBlock, insertBlock } from '../repositories/blocks.js';
 import { advanceReader, saveReader } from '../repositories/readers.js';
-import { findThreadInFull, pageOfThreads } from '../repositories/threads.js';
+import { findThreadInFull, pageOfThreads } from '../repositories/threadLists.js';
 import { tellUsers } from './live.js';
 
 const described = (call, thread) => ({

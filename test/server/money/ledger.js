@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { inClub } from '../../../server/src/repositories/walls.js';
+import { exportPayments } from '../../../server/src/services/money/ledger.js';
 import { allContents } from '../../support/catalogue.js';
 import {
   addPaidSession,
@@ -63,6 +65,50 @@ export default function ledger(server) {
       [session.id],
     );
     assert.deepEqual(await club.founder.list('/payments?mine=true'), []);
+  });
+
+  test('the totals stay exact while the sweep adds payments up, and when those change afterwards', async () => {
+    const { club, member } = await scene(server);
+    const plan = await addPlan(club);
+    const [card, transfer] = [await pay(member, plan, 'card'), await pay(member, plan, 'direct')];
+    async function assertTotals(expected) {
+      assertHas(await club.founder.get('/payments/totals'), expected);
+      server.clock.advance({ minutes: 16 });
+      await server.sweep();
+      assert.deepEqual(await server.sql`select from payments where club_id = ${club.id} and not summed`, []);
+      assertHas(await club.founder.get('/payments/totals'), expected);
+      for (const show of ['paid', 'unpaid', 'toRefund', 'refunded']) {
+        const path = `/payments/totals?show=${show}`;
+        assert.deepEqual(await club.founder.get(path), await club.founder.get(`${path}&itemId=${plan.id}`));
+      }
+    }
+    await assertTotals({ taken: 9000, fees: 35, refunds: 0, unpaid: 9000 });
+    await Promise.all([refund(club, card), record(club, transfer)]);
+    await assertTotals({ taken: 18_000, fees: 35, refunds: 9000, unpaid: 0 });
+    await club.founder.delete(`/payments/${transfer.id}/record`);
+    await member.post(`/payments/${transfer.id}/cancel`);
+    await assertTotals({ taken: 9000, net: -35, counts: { paid: 0, unpaid: 0, toRefund: 0, refunded: 1 } });
+  });
+
+  test('an export holds once a payment that is paid between its pages', async () => {
+    const { club, member } = await scene(server);
+    const oldest = await pay(member, await addPlan(club), 'direct');
+    await server.sql`
+      insert into payments
+        (club_id, payer_name, item_type, item_id, item_name, amount, fee, method, status, reference, created_at)
+      select club_id, payer_name, item_type, item_id, item_name, amount, fee, method, 'failed', nth,
+        created_at + interval '1 second'
+      from payments, generate_series(1, 600) nth where id = ${oldest.id}`;
+    server.clock.advance({ minutes: 1 });
+
+    const transaction = (work) =>
+      server.transaction((call) => inClub(call, club.id, (inside) => work({ ...inside, role: 'committee' })));
+    const pages = [];
+    for await (const page of (await exportPayments({ transaction }, {})).content) {
+      if (pages.push(page) === 2) await record(club, oldest);
+    }
+    const rows = pages.slice(1).join('').trim().split('\r\n');
+    assert.deepEqual([rows.length, rows.filter((row) => row.includes(oldest.reference)).length], [601, 1]);
   });
 
   test('in the export a name starting with = stays text, and a loss stays a number', async () => {

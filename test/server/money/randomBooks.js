@@ -176,8 +176,10 @@ export default function randomBooks(server) {
     const reached = new Set();
     const balances = fc.asyncProperty(movesOf(40), async (moves) => {
       const world = await openBooks(server, people);
-      for (const move of moves) await makeMove(world, move);
-      await server.sweep();
+      for (const half of [moves.slice(0, 20), moves.slice(20)]) {
+        for (const move of half) await makeMove(world, move);
+        await server.sweep();
+      }
       for (const payment of await assertBooksBalance(world)) reached.add(standingOf(payment));
     });
     await fc.assert(balances, { seed: 5, numRuns: 10, endOnFailure: true });

@@ -31,7 +31,10 @@ export default function refunds(server) {
   test("a member's own cancellation is listed until committee decides", async () => {
     const { club, member, session } = await scene(server);
     const { booking, payment } = await bookAndPay(member, session, 'card');
+    server.clock.advance({ hours: 3 });
+    const cancelledAt = server.clock().toISOString();
     await cancelBooking(member, booking);
+    assert.ok((await readPayment(member, payment)).droppedAt >= cancelledAt);
     assert.deepEqual(
       [(await readPayment(member, payment)).refundDue, await toRefund(club)],
       [false, [payment.id]],

@@ -59,6 +59,7 @@ export const payment = item.extend({
   method: out.text,
   status: out.text,
   dropped: out.flag,
+  droppedAt: out.instant.nullable(),
   refund: out.text.nullable(),
   refundDue: out.flag,
   refunding: out.flag,

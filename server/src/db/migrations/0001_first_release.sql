@@ -136,7 +136,6 @@ ALTER TABLE "message_reports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "threads" (
 	"club_id" uuid NOT NULL,
 	"id" uuid PRIMARY KEY NOT NULL,
-	"kind" text NOT NULL,
 	"subject_id" uuid,
 	"counter" integer DEFAULT 0 NOT NULL,
 	"last_message_at" timestamp with time zone,
@@ -294,6 +293,16 @@ CREATE TABLE "passes" (
 );
 --> statement-breakpoint
 ALTER TABLE "passes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payment_sums" (
+	"club_id" uuid NOT NULL,
+	"heading" text NOT NULL,
+	"count" integer NOT NULL,
+	"amount" bigint NOT NULL,
+	"fee" bigint NOT NULL,
+	CONSTRAINT "payment_sums_once" PRIMARY KEY("club_id","heading")
+);
+--> statement-breakpoint
+ALTER TABLE "payment_sums" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "payments" (
 	"club_id" uuid NOT NULL,
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -310,7 +319,8 @@ CREATE TABLE "payments" (
 	"fee" integer NOT NULL,
 	"method" text NOT NULL,
 	"status" text NOT NULL,
-	"dropped" boolean DEFAULT false NOT NULL,
+	"dropped_at" timestamp with time zone,
+	"dropped" boolean GENERATED ALWAYS AS (dropped_at is not null) STORED NOT NULL,
 	"refund" text,
 	"reference" text NOT NULL,
 	"provider_ref" text,
@@ -321,6 +331,11 @@ CREATE TABLE "payments" (
 	"dated_at" timestamp with time zone GENERATED ALWAYS AS (coalesce(paid_at, created_at)) STORED NOT NULL,
 	"refunded_at" timestamp with time zone,
 	"refunded_by" uuid,
+	"summed_as" text,
+	"summed" boolean GENERATED ALWAYS AS (summed_as is not distinct from (case
+  when refund in ('due', 'undecided') then 'toRefund'
+  when status in ('paid', 'refunded') then status
+  when status = 'pending' and dropped_at is null then 'unpaid' end)) STORED NOT NULL,
 	CONSTRAINT "payments_in_club" UNIQUE("id","club_id")
 );
 --> statement-breakpoint
@@ -458,6 +473,7 @@ ALTER TABLE "passes" ADD CONSTRAINT "passes_club_id_clubs_id_fk" FOREIGN KEY ("c
 ALTER TABLE "passes" ADD CONSTRAINT "passes_person" FOREIGN KEY ("person_ref","club_id") REFERENCES "public"."club_members"("person_ref","club_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passes" ADD CONSTRAINT "passes_payment" FOREIGN KEY ("payment_id","club_id") REFERENCES "public"."payments"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passes" ADD CONSTRAINT "passes_type" FOREIGN KEY ("pass_type_id","club_id") REFERENCES "public"."pass_types"("id","club_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_sums" ADD CONSTRAINT "payment_sums_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_people_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_person_ref_people_id_fk" FOREIGN KEY ("person_ref") REFERENCES "public"."people"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -514,6 +530,8 @@ CREATE INDEX "passes_by_person" ON "passes" USING btree ("person_ref","club_id")
 CREATE INDEX "passes_by_payment" ON "passes" USING btree ("payment_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_open" ON "payments" USING btree ("person_ref","item_id") WHERE ("payments"."status" in ('created', 'pending') and not "payments"."dropped");--> statement-breakpoint
 CREATE INDEX "payments_by_date" ON "payments" USING btree ("club_id","dated_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_start" ON "payments" USING btree ("club_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_to_sum" ON "payments" USING btree ("club_id","dated_at") WHERE not "payments"."summed";--> statement-breakpoint
 CREATE INDEX "payments_by_status" ON "payments" USING btree ("club_id","status","dated_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_type" ON "payments" USING btree ("club_id","item_type","dated_at","id");--> statement-breakpoint
 CREATE INDEX "payments_to_refund" ON "payments" USING btree ("club_id","dated_at","id") WHERE "payments"."refund" in ('due', 'undecided');--> statement-breakpoint
@@ -552,6 +570,7 @@ CREATE POLICY "this_club" ON "club_members" AS PERMISSIVE FOR ALL TO "hatstand_c
 CREATE POLICY "this_club" ON "memberships" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("memberships"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "pass_types" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("pass_types"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "passes" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("passes"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "this_club" ON "payment_sums" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("payment_sums"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "payments" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("payments"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "this_club" ON "plans" AS PERMISSIVE FOR ALL TO "hatstand_club" USING ("plans"."club_id" = (select nullif(current_setting('hatstand.club_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "club_or_own_family" ON "people" AS PERMISSIVE FOR SELECT TO "hatstand_club" USING ("people"."id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid) or "people"."guardian_id" = (select nullif(current_setting('hatstand.user_id', true), '')::uuid) or exists (select from club_members where person_ref = "people"."id"));--> statement-breakpoint

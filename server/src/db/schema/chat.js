@@ -11,7 +11,6 @@ export const threads = clubTable(
   'threads',
   {
     id: uuid().primaryKey(),
-    kind: text({ enum: ['session', 'event', 'announcements'] }).notNull(),
     subjectId: uuid(),
     // Each message and each deletion adds one, under this row's lock.
     counter: integer().notNull().default(0),

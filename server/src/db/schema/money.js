@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { clubTable, inSameClub } from './clubs.js';
 import { day, id, instant } from './columns.js';
 import { clubMembers } from './members.js';
@@ -28,6 +38,12 @@ export const isOpenPayment = (t) => sql`(${t.status} in ('created', 'pending') a
 
 export const awaitsRefund = (t) => sql`${t.refund} in ('due', 'undecided')`;
 
+/** The heading that a payment counts under in the totals, if any. */
+export const HEADING = sql`(case
+  when refund in ('due', 'undecided') then 'toRefund'
+  when status in ('paid', 'refunded') then status
+  when status = 'pending' and dropped_at is null then 'unpaid' end)`;
+
 export const payments = clubTable(
   'payments',
   {
@@ -49,8 +65,11 @@ export const payments = clubTable(
     method: text({ enum: ['card', 'direct'] }).notNull(),
     // `created` is a card payment that the adapter has yet to hear of, or a direct one chosen on a waitlist.
     status: text({ enum: ['created', 'pending', 'paid', 'failed', 'refunded'] }).notNull(),
-    // It buys nothing any more: its item was cancelled, or paid for in another way.
-    dropped: boolean().notNull().default(false),
+    // Since then it buys nothing: its item was cancelled, or paid for in another way.
+    droppedAt: instant(),
+    dropped: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`dropped_at is not null`),
     refund: text({ enum: ['due', 'undecided', 'declined'] }),
     reference: text().notNull(),
     providerRef: text(),
@@ -64,10 +83,19 @@ export const payments = clubTable(
       .generatedAlwaysAs(sql`coalesce(paid_at, created_at)`),
     refundedAt: instant(),
     refundedBy: mentionId(),
+    // The heading that `paymentSums` has it under.
+    summedAs: text(),
+    summed: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`summed_as is not distinct from ${HEADING}`),
   },
   (t) => [
     uniqueIndex('payments_one_open').on(t.personRef, t.itemId).where(isOpenPayment(t)),
     index('payments_by_date').on(t.clubId, t.datedAt, t.id),
+    index('payments_by_start').on(t.clubId, t.createdAt, t.id),
+    index('payments_to_sum')
+      .on(t.clubId, t.datedAt)
+      .where(sql`not ${t.summed}`),
     index('payments_by_status').on(t.clubId, t.status, t.datedAt, t.id),
     index('payments_by_type').on(t.clubId, t.itemType, t.datedAt, t.id),
     index('payments_to_refund').on(t.clubId, t.datedAt, t.id).where(awaitsRefund(t)),
@@ -81,6 +109,18 @@ export const payments = clubTable(
       .on(t.askAt)
       .where(sql`${t.askAt} is not null`),
   ],
+);
+
+/** A club's payments, added up. A sweep keeps it, so that no payment waits for another. */
+export const paymentSums = clubTable(
+  'payment_sums',
+  {
+    heading: text().notNull(),
+    count: integer().notNull(),
+    amount: bigint({ mode: 'number' }).notNull(),
+    fee: bigint({ mode: 'number' }).notNull(),
+  },
+  (t) => [primaryKey({ name: 'payment_sums_once', columns: [t.clubId, t.heading] })],
 );
 
 /** Something that one person has bought. A free one has no payment. */

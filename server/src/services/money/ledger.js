@@ -5,7 +5,8 @@ import { ITEM_NAMES, METHOD_NAMES, STANDING_NAMES, standingOf } from '#rules/pay
 import { may } from '#rules/permissions.js';
 import { csvOfPages } from '../../csv.js';
 import { currentClub } from '../../repositories/clubs.js';
-import { pageOfPayments, sumPayments } from '../../repositories/paymentLists.js';
+import { pageOfPayments, pageOfPaymentsAsStarted } from '../../repositories/paymentLists.js';
+import { totalsOf } from './totals.js';
 
 const EXPORTED_AT_ONCE = 500;
 
@@ -21,7 +22,7 @@ async function filtersFor(call, { from, to, mine, ...others }) {
 
 export const listPayments = async (call, query) => pageOfPayments(call, await filtersFor(call, query));
 
-export const totalPayments = async (call, query) => sumPayments(call, await filtersFor(call, query));
+export const totalPayments = async (call, query) => totalsOf(call, await filtersFor(call, query));
 
 const taken = ({ paidAt, amount }) => (paidAt ? amount : 0);
 const fee = (payment) => (payment.paidAt ? payment.fee : 0);
@@ -53,7 +54,8 @@ function columnsFor({ currency, timeZone }) {
 
 export async function exportPayments(steps, query) {
   const read = (work) => steps.transaction(work, { readOnly: true });
+  const filters = await read((call) => filtersFor(call, query));
   const pageAfter = (after) =>
-    read((call) => listPayments(call, { ...query, after, limit: EXPORTED_AT_ONCE }));
+    read((call) => pageOfPaymentsAsStarted(call, { ...filters, after, limit: EXPORTED_AT_ONCE }));
   return { filename: 'payments.csv', content: csvOfPages(columnsFor(await read(currentClub)), pageAfter) };
 }

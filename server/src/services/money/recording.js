@@ -67,7 +67,7 @@ export async function undoRecord(call, asked) {
   if (!dropped) await expectHolding(call, payment);
   await savePayment(call, payment.id, {
     status: dropped ? 'failed' : 'pending',
-    dropped,
+    droppedAt: dropped ? (payment.droppedAt ?? call.now) : null,
     paidAt: null,
     refund: null,
   });

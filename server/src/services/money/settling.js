@@ -70,7 +70,7 @@ async function buyHolding(call, payment) {
 /** The money has come. If it can no longer buy its item, it is due back. */
 export async function markPaid(call, payment) {
   const bought = await (payment.bookingId ? buyPlace : buyHolding)(call, payment);
-  const outcome = { dropped: !bought, refund: bought ? null : 'due' };
+  const outcome = bought ? { droppedAt: null } : { droppedAt: payment.droppedAt ?? call.now, refund: 'due' };
   await savePayment(call, payment.id, { status: 'paid', paidAt: call.now, ...outcome });
   await tellPayer(call, 'payment.receipt', payment);
 }
