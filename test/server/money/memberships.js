@@ -125,6 +125,14 @@ export default function memberships(server) {
     assert.deepEqual([await member.list('/payments'), server.cards.chargesOf(club)], [[], []]);
   });
 
+  test('a free plan is renewed one period ahead at most', async () => {
+    const { club, member } = await scene(server);
+    const plan = await addPlan(club, { price: 0 });
+    await pay(member, plan);
+    await pay(member, plan);
+    await assert.rejects(pay(member, plan), { code: 'too_far_ahead' });
+  });
+
   test('editing and retiring a plan leave what was ordered as it was, and stop new sales', async () => {
     const { club, member } = await sceneAt('2031-03-10T12:00Z');
     const plan = await addPlan(club);

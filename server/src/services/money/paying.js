@@ -44,8 +44,10 @@ function demandPlaceToPayFor({ booking, method }) {
 async function demandOnSale(call, item) {
   if (item.retired) throw conflict('retired', `${item.itemName} is no longer on sale`);
   const { startsOn } = await periodOf(call, item);
-  if (startsOn > addMonths(await clubToday(call), LIMITS.months)) {
-    throw conflict('too_far_ahead', 'This membership is paid as far ahead as it can be');
+  // Otherwise years of a free plan could be taken before the club gives it a price.
+  const monthsAhead = item.itemType === 'membership' && item.amount === 0 ? item.months : LIMITS.months;
+  if (startsOn > addMonths(await clubToday(call), monthsAhead)) {
+    throw conflict('too_far_ahead', 'This membership is renewed as far ahead as it can be');
   }
 }
 
