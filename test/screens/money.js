@@ -1,14 +1,16 @@
-import { book } from '../support/bookings.js';
+import { book, editSession } from '../support/bookings.js';
 import {
   addPaidSession,
   addPassType,
   addPlan,
+  bookAndPay,
   pay,
+  record,
   sell,
   sellPass,
   startPayingClub,
 } from '../support/money.js';
-import { enrol } from '../support/people.js';
+import { enrol, memberRow } from '../support/people.js';
 
 const LONG =
   'The Honourable Company of Gentlefolk and Players of Little Marden, Greater Marden and the Surrounding Parishes, Founded';
@@ -43,6 +45,16 @@ async function longNames({ server }) {
   await sellPass(club, member, { name: LONG, uses: 500 });
   await pay(member, await addPassType(club, { name: LONG, price: 1250 }), 'direct');
   return { club, member, treasurer: club.founder };
+}
+
+async function cancelledSession(samples) {
+  const made = await newClub(samples);
+  const session = await addPaidSession(made.club);
+  for (const person of [made.member, made.treasurer]) {
+    await record(made.club, (await bookAndPay(person, session, 'direct')).payment);
+  }
+  await editSession(made.treasurer, session, { status: 'cancelled' });
+  return made;
 }
 
 const checkout = (name, setUp, shows) => ({
@@ -141,6 +153,18 @@ export default [
   samplePayment('to decide', 'sam', ({ camp }) => camp.elif, 'Decline the refund'),
 
   ledger('', 'Refund due'),
+  ledger('unpaid', 'payments to come in', 'Unpaid · 2'),
+  {
+    ...ledger('refunding all', 'you pay that back yourself', 'Refund the 2 that are due'),
+    setUp: cancelledSession,
+    who: 'treasurer',
+    at: inOwnClub('who-has-paid?show=toRefund'),
+  },
+  {
+    ...ledger('for one person', 'Net', 'Payments'),
+    setUp: async ({ clubs, children }) => ({ row: await memberRow(clubs.football, children.anaya) }),
+    at: ({ clubs, row }) => `/c/${clubs.football.id}/people/${row.id}`,
+  },
   ledger('no membership', 'Month by month ended', 'No membership'),
   ledger('choosing an item', 'All memberships', 'Everything'),
   ledger('choosing dates', 'Last month', 'All time'),

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colours, radius, space } from '../theme';
+import { colours, radius, space, type } from '../theme';
 import { layout } from './layout';
 import { Text } from './Text';
 
@@ -13,6 +14,21 @@ export function Rings() {
       style={[styles.ring, { width: size, height: size, bottom: -size / 2, right: 8 - size / 2 }]}
     />
   ));
+}
+
+/** One that takes up two lines is drawn smaller, so that it does not break among its digits. */
+function Figure({ figure, centre }) {
+  const [small, setSmall] = useState(false);
+  const measure = ({ nativeEvent }) =>
+    nativeEvent.layout.height > 1.5 * type.price.lineHeight && setSmall(true);
+  const size = small
+    ? { variant: 'title' }
+    : { variant: 'price', maxFontSizeMultiplier: 1.4, onLayout: measure };
+  return (
+    <Text key={size.variant} colour="gold" centre={centre} {...size}>
+      {figure.replace('\u00a0', ' ')}
+    </Text>
+  );
 }
 
 /**
@@ -37,7 +53,7 @@ export function Hero({ picture, eyebrow, title, figure, subtitle, centre, card, 
           <View style={[styles.words, centre ? styles.stretched : layout.fill]}>
             {line(eyebrow, { variant: 'band', colour: 'gold' })}
             {line(title, { variant: 'title', colour: 'onNavy', heading: true })}
-            {line(figure, { variant: 'price', colour: 'gold', maxFontSizeMultiplier: 1.4 })}
+            {figure ? <Figure key={figure.length} figure={figure} centre={centre} /> : null}
             {line(subtitle, { colour: 'quietOnNavy' })}
           </View>
         </View>

@@ -1,26 +1,21 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colours, radius, space } from '../theme';
-import { Badge } from './Badge';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 import { useWide } from './useWide';
 
-/**
- * A grid of `tiles`, each `{ label, says, icon, count, onPress }`, where `count` is how many things wait
- * there. It has two columns, three on a wide screen, and one when text is large.
- */
+/** A grid of `tiles`, each `{ label, says, icon, onPress }`. It has two columns, or one when text is large. */
 export function Tiles({ tiles }) {
   const { fontScale } = useWindowDimensions();
-  const columns = (useWide() ? 3 : 2) - (fontScale > 1.3 ? 1 : 0);
-  // A tile alone on its line lies across it, so that it leaves no hole.
-  const isAlone = (index) => columns === 1 || (index === tiles.length - 1 && index % columns === 0);
+  const wide = useWide();
+  const columns = fontScale > 1.3 && !wide ? 1 : 2;
   return (
     <View style={styles.grid}>
-      {tiles.map(({ label, says, icon, count, onPress }, index) => (
-        <View key={label} style={[styles.cell, { width: `${isAlone(index) ? 100 : 100 / columns}%` }]}>
-          <Card onPress={() => onPress()} style={[layout.grow, isAlone(index) && styles.across]}>
+      {tiles.map(({ label, says, icon, onPress }) => (
+        <View key={label} style={[styles.cell, { width: `${100 / columns}%` }]}>
+          <Card onPress={() => onPress()} style={[layout.grow, (wide || columns === 1) && styles.across]}>
             <View style={styles.disc}>
               <Icon name={icon} colour="gold" />
             </View>
@@ -28,7 +23,6 @@ export function Tiles({ tiles }) {
               <Text variant="cardTitle">{label}</Text>
               {says ? <Text variant="meta">{says}</Text> : null}
             </View>
-            <Badge count={count} label={`${count} waiting`} style={!isAlone(index) && styles.badge} />
           </Card>
         </View>
       ))}
@@ -38,7 +32,7 @@ export function Tiles({ tiles }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -5 },
-  cell: { padding: 5 },
+  cell: { flexGrow: 1, padding: 5 },
   across: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   disc: {
@@ -47,5 +41,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colours.navy,
   },
-  badge: { position: 'absolute', top: space.card, right: space.card },
 });

@@ -60,6 +60,20 @@ export const usePayWithPass = () =>
 export const usePaymentStep = (step, method = 'POST') =>
   useClubMutation(({ id }) => ({ method, path: `/payments/${id}/${step}` })).mutateAsync;
 
+/** Gives a function that refunds payments in turn, and stops at the first that fails. */
+export function useRefundEach() {
+  const { attempt, caches } = useConnection();
+  const clubId = useClub().id;
+  return async (payments) => {
+    try {
+      for (const { id } of payments)
+        await attempt({ method: 'POST', clubId, path: `/payments/${id}/refund` });
+    } finally {
+      await caches.refetch({ clubId });
+    }
+  };
+}
+
 export const useRecordPurchase = () => useClubMutation((body) => ({ path: '/payments/received', body }));
 
 export function useExportPayments() {

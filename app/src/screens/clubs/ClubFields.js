@@ -20,15 +20,19 @@ const CURRENCY_OPTIONS = CURRENCIES.map(({ code, name }) => ({ value: code, labe
 
 const zoneOption = (zone) => ({ value: zone, label: zoneCity(zone), says: zone.split('/')[0] });
 
-/** What a club says about itself when it starts, and can change later. `firstZone` heads the list of zones. */
-export function ClubFields({ firstZone, currencyFixed }) {
+/**
+ * What a club says about itself when it starts, and can change later. `firstZone` heads the list of zones.
+ * `children` go above the zone and the currency, which seldom change.
+ */
+export function ClubFields({ firstZone, currencyFixed, children }) {
   return (
     <>
       <FormSection title="The club">
         <TextField name="name" label="Club name" autoCapitalize="words" autoComplete="off" />
         <ChoiceField name="kind" label="Kind of club" options={KINDS} />
       </FormSection>
-      <FormSection title="Time and money">
+      {children}
+      <FormSection title="Where it is">
         <SelectField
           name="timeZone"
           label="Time zone"

@@ -15,6 +15,7 @@ import { useClubs } from '../../context/ClubContext';
 import { useOpen } from '../../navigation/useOpen';
 import { useAnswerInvitation, useInvitation } from '../../services/clubs';
 import { useDependants } from '../../services/dependants';
+import { namesOf } from '../../utils/words';
 import { JoiningPage } from './JoiningPage';
 
 function NoInvitation({ clubId }) {
@@ -53,7 +54,7 @@ function Terms({ invitation: { role, senderName, expiresAt, children } }) {
       {children.length > 0 && (
         <Row
           icon="human-male-child"
-          title={`With ${children.map(({ name }) => name).join(', ')}`}
+          title={`With ${namesOf(children)}`}
           subtitle="They join as your dependants when you accept"
         />
       )}

@@ -1,10 +1,8 @@
-import { ROLE_NAMES } from '#rules/permissions.js';
 import { useState } from 'react';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Initials } from '../../components/Initials';
 import { List } from '../../components/List';
-import { Pill } from '../../components/Pill';
-import { ROLE_LOOKS } from '../../components/roleLooks';
+import { RolePill } from '../../components/RolePill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -32,7 +30,7 @@ export function MyClubs() {
             title={club.name}
             onPress={() => setChosen(club)}
           >
-            <Pill tone={ROLE_LOOKS[club.role].tone} label={ROLE_NAMES[club.role]} />
+            <RolePill role={club.role} />
           </Row>
         )}
         empty={{ title: "You're not in any club yet", message: 'Join one with its code, or start your own.' }}

@@ -1,8 +1,8 @@
 import { formatDay } from '#rules/dates.js';
-import { ROLE_NAMES, ROLE_PHRASES } from '#rules/permissions.js';
+import { ROLE_PHRASES } from '#rules/permissions.js';
 import { Initials } from '../../components/Initials';
 import { Pill } from '../../components/Pill';
-import { ROLE_LOOKS } from '../../components/roleLooks';
+import { RolePill } from '../../components/RolePill';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 
@@ -15,7 +15,7 @@ function lineUnder({ name, email, child, dateOfBirth, guardianName }) {
 function Standing({ role, child, outcome }) {
   if (outcome === 'waiting') return <Pill tone="waiting" label="Invited" />;
   if (child) return <Pill tone="quiet" label="Child" />;
-  return role === 'member' ? null : <Pill tone={ROLE_LOOKS[role].tone} label={ROLE_NAMES[role]} />;
+  return role === 'member' ? null : <RolePill role={role} />;
 }
 
 export function ImportedRow({ person }) {

@@ -31,22 +31,23 @@ function SettingsForm({ club, onSaved }) {
 
   return (
     <FormScreen form={form}>
-      <ClubFields firstZone={defaults.timeZone} currencyFixed={club.currencyFixed} />
-      <FormSection title="Paying the club">
-        <ParagraphField
-          optional
-          name="paymentInstructions"
-          label="Payment instructions"
-          hint='Say how to pay by transfer or cash, and Checkout offers "Pay the club directly".'
-        />
-        <ParagraphField
-          optional
-          name="refundPolicy"
-          label="Refund policy"
-          hint="Shown at Checkout, before anyone pays."
-        />
-        <Text colour="quiet">{feeLine(club)}</Text>
-      </FormSection>
+      <ClubFields firstZone={defaults.timeZone} currencyFixed={club.currencyFixed}>
+        <FormSection title="Paying the club">
+          <ParagraphField
+            optional
+            name="paymentInstructions"
+            label="Payment instructions"
+            hint="Give your bank details, or say who takes cash. Members can then choose “Pay the club directly”."
+          />
+          <ParagraphField
+            optional
+            name="refundPolicy"
+            label="Refund policy"
+            hint="Shown at Checkout, before anyone pays."
+          />
+          <Text colour="quiet">{feeLine(club)}</Text>
+        </FormSection>
+      </ClubFields>
     </FormScreen>
   );
 }

@@ -1,12 +1,12 @@
 import { LIMITS } from '#rules/limits.js';
-import { ROLE_NAMES } from '#rules/permissions.js';
+import { ROLE_PHRASES } from '#rules/permissions.js';
 import { useLayoutEffect, useState } from 'react';
 import { Chips } from '../../components/Chips';
 import { IconButton } from '../../components/IconButton';
 import { Initials } from '../../components/Initials';
 import { List } from '../../components/List';
 import { Pill } from '../../components/Pill';
-import { ROLE_LOOKS } from '../../components/roleLooks';
+import { RolePill } from '../../components/RolePill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -14,13 +14,14 @@ import { useMemberSearch } from '../../components/useMemberSearch';
 import { useClub } from '../../context/ClubContext';
 import { useMemberCounts } from '../../services/members';
 import { ageOf } from '../../utils/ages';
+import { dotted } from '../../utils/words';
 
 const FILTERS = {
   everyone: { label: 'Everyone', params: {} },
+  invited: { label: 'Invited', params: { status: 'invited' }, none: 'No open invitations', inFull: true },
   committee: { label: 'Committee', params: { role: 'committee', status: 'active' } },
   coaches: { label: 'Coaches', params: { role: 'coach', status: 'active' }, none: 'No coaches yet' },
   dependants: { label: 'Children', params: { dependants: true }, none: 'No children yet', inFull: true },
-  invited: { label: 'Invited', params: { status: 'invited' }, none: 'No open invitations', inFull: true },
 };
 
 const NO_MATCH = {
@@ -30,13 +31,13 @@ const NO_MATCH = {
 };
 
 function lineUnder(member) {
-  if (member.guardianName) return [ageOf(member), `with ${member.guardianName}`].filter(Boolean).join(' · ');
-  return member.email === member.name ? `As ${ROLE_NAMES[member.role].toLowerCase()}` : member.email;
+  if (member.guardianName) return dotted(ageOf(member), `with ${member.guardianName}`);
+  return member.email === member.name ? `As ${ROLE_PHRASES[member.role]}` : member.email;
 }
 
 function Standing({ member: { role, status, guardianOnly } }) {
   if (status === 'invited') return <Pill tone="waiting" label="Invited" />;
-  if (role !== 'member') return <Pill tone={ROLE_LOOKS[role].tone} label={ROLE_NAMES[role]} />;
+  if (role !== 'member') return <RolePill role={role} />;
   return guardianOnly ? <Pill tone="quiet" label="Guardian" /> : null;
 }
 

@@ -70,11 +70,10 @@ function PersonPage({ member, onRefresh, onRemove }) {
   );
 
   return (
-    <Screen hero={hero} onRefresh={onRefresh}>
+    <Screen hero={hero} footer={invited && <SendAgainButton member={member} />} onRefresh={onRefresh}>
       <PersonDetails member={member} />
       <PersonFamily member={member} />
       {!member.guardianName && <PersonRole member={member} own={own} />}
-      {invited && <SendAgainButton member={member} />}
       {own ? <LeaveButton /> : <RemoveButton member={member} onRemove={onRemove} />}
     </Screen>
   );

@@ -9,7 +9,7 @@ import { useCopy } from '../../components/useCopy';
 import { useClub } from '../../context/ClubContext';
 import { ageAndBirthday } from '../../utils/ages';
 
-export function PersonDetails({ member: { personRef, email, dateOfBirth, since, expiresAt } }) {
+export function PersonDetails({ member: { id, personRef, email, dateOfBirth, since, expiresAt } }) {
   const navigation = useNavigation();
   const { timeZone } = useClub();
   const copy = useCopy();
@@ -43,7 +43,16 @@ export function PersonDetails({ member: { personRef, email, dateOfBirth, since, 
         <Row
           icon="cash-check"
           title="Payments"
-          onPress={() => navigation.navigate('WhoHasPaid', { personRef })}
+          subtitle="What they have paid, and what they owe"
+          onPress={() => navigation.navigate('WhoHasPaid', { personRef, memberId: id })}
+        />
+      )}
+      {personRef && (
+        <Row
+          icon="chart-box-outline"
+          title="Attendance"
+          subtitle="The sessions they came to"
+          onPress={() => navigation.navigate('PersonAttendance', { personRef })}
         />
       )}
     </Card>

@@ -5,13 +5,13 @@ import { Hero } from '../../components/Hero';
 import { useClub } from '../../context/ClubContext';
 import { dotted } from '../../utils/words';
 
-/** What is being paid for, and its price. Other props go to Hero. */
-export function ItemHero({ item: { itemType, itemName, amount, startsAt }, subtitle, ...hero }) {
+/** What is being paid for, and its price. `whose` names the person, for committee. Other props go to Hero. */
+export function ItemHero({ item: { itemType, itemName, amount, startsAt }, whose, subtitle, ...hero }) {
   const { currency, timeZone } = useClub();
   return (
     <Hero
       centre
-      eyebrow={ITEM_NAMES[itemType]}
+      eyebrow={dotted(ITEM_NAMES[itemType], whose)}
       title={itemName}
       figure={formatPrice(amount, currency)}
       subtitle={startsAt ? dotted(formatInstant(startsAt, timeZone), zoneNote(startsAt, timeZone)) : subtitle}

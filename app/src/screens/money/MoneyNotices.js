@@ -1,14 +1,10 @@
 import { formatDay, localDay } from '#rules/dates.js';
 import { endsSoon, latestOf } from '#rules/memberships.js';
-import { formatMoney } from '#rules/money.js';
-import { useNavigation } from '@react-navigation/native';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Row';
+import { Notices } from '../../components/Notices';
 import { useClub } from '../../context/ClubContext';
 import { useMemberships } from '../../services/memberships';
-import { useTotals } from '../../services/payments';
-import { counted } from '../../utils/words';
 import { heldBy, useFamily } from './membership/useFamily';
+import { useOutstanding } from './useOutstanding';
 
 function useEndingSoon(now) {
   const today = localDay(now, useClub().timeZone);
@@ -27,32 +23,12 @@ function useEndingSoon(now) {
   });
 }
 
-function useRefundsWaiting() {
-  const { can, currency } = useClub();
-  const enabled = can.includes('payment.manage');
-  const { data } = useTotals({ show: 'toRefund' }, { enabled });
-  if (!enabled || !data?.toRefund) return [];
-  return [
-    {
-      id: 'refunds',
-      icon: 'cash-refund',
-      title: `${counted(data.counts.toRefund, 'refund')} to settle`,
-      subtitle: `${formatMoney(data.toRefund, currency)} in all`,
-      opens: ['WhoHasPaid', { show: 'toRefund' }],
-    },
-  ];
-}
-
 /** For Home: memberships that are about to end and, for committee, refunds that wait on them. */
 export function MoneyNotices({ now }) {
-  const navigation = useNavigation();
-  const notices = [...useEndingSoon(now), ...useRefundsWaiting()];
-  if (notices.length === 0) return null;
-  return (
-    <Card rows>
-      {notices.map(({ id, opens, ...row }) => (
-        <Row key={id} tone="waiting" onPress={() => navigation.navigate(...opens)} {...row} />
-      ))}
-    </Card>
-  );
+  return <Notices notices={[...useEndingSoon(now), ...useOutstanding('toRefund')]} />;
+}
+
+/** For a cancelled session: the refunds that committee has yet to make. */
+export function SessionRefunds({ session }) {
+  return <Notices notices={useOutstanding('toRefund', { itemType: 'session', itemId: session.id })} />;
 }

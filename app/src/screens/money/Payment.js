@@ -45,16 +45,14 @@ function HeldUntil({ item, timeZone }) {
   ) : null;
 }
 
-function Options({ title, options }) {
+function Options({ options }) {
   if (options.length === 0) return null;
   return (
-    <Section title={title}>
-      <Card rows>
-        {options.map((option) => (
-          <Row needsNetwork key={option.title} chevron={false} {...option} />
-        ))}
-      </Card>
-    </Section>
+    <Card rows>
+      {options.map((option) => (
+        <Row needsNetwork key={option.title} chevron={false} {...option} />
+      ))}
+    </Card>
   );
 }
 
@@ -62,6 +60,7 @@ function PaymentPage({ payment, club, onRefresh }) {
   const isOwn = useAccount().user.id === payment.userId;
   const payerOptions = usePayerOptions(payment);
   const toolsFor = useTreasurerTools();
+  const tools = toolsFor(payment);
   const standing = standingOf(payment);
   const navigation = useNavigation();
   const openSession = () =>
@@ -70,7 +69,7 @@ function PaymentPage({ payment, club, onRefresh }) {
   return (
     <Screen
       hero={
-        <ItemHero item={payment}>
+        <ItemHero item={payment} whose={!isOwn && (payment.personName ?? payment.payerName)}>
           {isOwn && !payment.paidAt && <HeldUntil item={payment} timeZone={club.timeZone} />}
         </ItemHero>
       }
@@ -79,15 +78,21 @@ function PaymentPage({ payment, club, onRefresh }) {
     >
       <Outcome payment={payment} />
       {isOwn && standing === 'unpaid' && <HowToPay club={club} reference={payment.reference} />}
+      {isOwn && <Options options={payerOptions} />}
       {standing === 'undecided' && <RefundPolicy club={club} />}
-      <Options title="For the committee" options={toolsFor(payment)} />
-      <Particulars lines={linesOf(payment, club)} />
-      {payment.bookingId && (
-        <Card rows>
-          <Row icon={ITEM_ICONS.session} title="See the session" onPress={openSession} />
-        </Card>
+      {tools.length > 0 && (
+        <Section title="For the committee">
+          <Options options={tools} />
+        </Section>
       )}
-      {isOwn && <Options title="Changed your mind?" options={payerOptions} />}
+      <Section title="Details">
+        <Particulars lines={linesOf(payment, club)} />
+        {payment.bookingId && (
+          <Card rows>
+            <Row icon={ITEM_ICONS.session} title="See the session" onPress={openSession} />
+          </Card>
+        )}
+      </Section>
     </Screen>
   );
 }

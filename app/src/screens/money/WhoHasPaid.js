@@ -2,28 +2,27 @@ import { LIMITS } from '#rules/limits.js';
 import { paymentFilters } from '#rules/schemas/money.js';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useLayoutEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Chips';
-import { layout } from '../../components/layout';
 import { Loaded } from '../../components/Loaded';
 import { MemberSearchSheet } from '../../components/MemberSearchSheet';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useMember } from '../../services/members';
 import { useExportPayments, useTotals } from '../../services/payments';
 import { useOnline } from '../../utils/online';
-import { DatesFilter } from './ledger/DatesFilter';
-import { ItemFilter } from './ledger/ItemFilter';
+import { Filters } from './ledger/Filters';
 import { Ledger } from './ledger/Ledger';
 import { NonMembers } from './ledger/NonMembers';
 import { RecordSheet } from './ledger/RecordSheet';
 import { Totals } from './ledger/Totals';
+import { OUTSTANDING } from './words';
 
 const VIEWS = {
   all: 'All',
-  unpaid: 'Unpaid',
-  toRefund: 'To refund',
+  unpaid: OUTSTANDING.unpaid.label,
+  toRefund: OUTSTANDING.toRefund.label,
   nonMembers: 'No membership',
   paid: 'Paid',
   refunded: 'Refunded',
@@ -45,25 +44,10 @@ function ExportButton({ filters }) {
   );
 }
 
-function Filters({ filters, onChange }) {
-  return (
-    <View style={layout.wrap}>
-      <ItemFilter {...filters} onChange={onChange} />
-      <DatesFilter {...filters} onChange={onChange} />
-      {filters.personRef ? (
-        <Button
-          small
-          icon="close"
-          label="One person"
-          spokenLabel="One person: show everyone"
-          onPress={() => onChange({ personRef: undefined })}
-        />
-      ) : null}
-    </View>
-  );
-}
-
-/** Its params are the filters of GET /payments, so that a session or a person can link to their own. */
+/**
+ * Its params are the filters of GET /payments, so that a session or a person can link to their own.
+ * A `memberId` beside a `personRef` lets it name the person.
+ */
 export function WhoHasPaid({ navigation, route: { params } }) {
   const [typed, setTyped] = useState('');
   const [search] = useDebounce(typed.trim() || undefined, 250);
@@ -74,6 +58,7 @@ export function WhoHasPaid({ navigation, route: { params } }) {
   // Offline, the figures of the last filter would stay for good under the new one.
   const options = useOnline() && { placeholderData: keepPreviousData };
   const totals = useTotals(filters, options);
+  const member = useMember(params?.memberId, { enabled: Boolean(params?.memberId) }).data;
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -104,9 +89,9 @@ export function WhoHasPaid({ navigation, route: { params } }) {
   );
   const header = (
     <>
-      <Filters filters={filters} onChange={navigation.setParams} />
+      <Filters filters={filters} personName={member?.name} onChange={navigation.setParams} />
       <Loaded compact query={totals}>
-        {(figures) => <Totals totals={figures} />}
+        {(figures) => <Totals totals={figures} show={show} />}
       </Loaded>
     </>
   );
@@ -121,7 +106,7 @@ export function WhoHasPaid({ navigation, route: { params } }) {
         view !== 'nonMembers' && {
           label: 'Record a payment',
           icon: 'cash-plus',
-          onPress: () => recordFor(null),
+          onPress: () => recordFor(member ?? null),
         }
       }
     >

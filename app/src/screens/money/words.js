@@ -8,6 +8,19 @@ export const ITEM_ICONS = {
 
 export const METHOD_ICONS = { card: 'credit-card-outline', direct: 'bank-outline' };
 
+export const OUTSTANDING = {
+  unpaid: {
+    label: 'Unpaid',
+    icon: 'clock-outline',
+    says: (count) => `${counted(count, 'payment')} to come in`,
+  },
+  toRefund: {
+    label: 'To refund',
+    icon: 'cash-refund',
+    says: (count) => `${counted(count, 'refund')} to settle`,
+  },
+};
+
 /** 12 months, for a plan. 10 uses · valid for 6 months, for a pass type. */
 export const termsOf = ({ periodMonths, uses, validMonths }) =>
   periodMonths

@@ -8,6 +8,7 @@ import { useSession } from '../../services/sessions';
 import { useNow } from '../../utils/useNow';
 import { ClashWarning } from '../agenda/ClashWarning';
 import { OpenThread } from '../chat/OpenThread';
+import { SessionRefunds } from '../money/MoneyNotices';
 import { RegisterCard } from '../register/TakeRegister';
 import { AttendeeChoice } from './detail/AttendeeChoice';
 import { BookBar } from './detail/BookBar';
@@ -44,6 +45,7 @@ function SessionPage({ navigation, session, onRefresh }) {
       onRefresh={onRefresh}
     >
       <SessionNotice session={session} now={now} />
+      {session.status === 'cancelled' && <SessionRefunds session={session} />}
       <OnTheDay session={session} now={now} />
       <FamilyBookings session={session} now={now} />
       {isOpen(session, now) && (

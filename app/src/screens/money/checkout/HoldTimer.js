@@ -18,7 +18,7 @@ export function HoldTimer({ seconds, readAt, onEnd }) {
     <Pill
       icon="timer-outline"
       tone={left < HURRY_SECONDS ? 'bad' : 'gold'}
-      label={`Place held for ${time}`}
+      label={`Place held for ${time} min`}
     />
   );
 }

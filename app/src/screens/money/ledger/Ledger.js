@@ -12,6 +12,7 @@ import { useNow } from '../../../utils/useNow';
 import { dotted } from '../../../utils/words';
 import { useTreasurerTools } from '../payment/useTreasurerTools';
 import { PaymentRow } from '../PaymentRow';
+import { RefundAll } from './RefundAll';
 
 const WAITS_ON_COMMITTEE = ['unpaid', 'due', 'undecided'];
 
@@ -69,17 +70,25 @@ function LedgerRow({ payment, tool }) {
   );
 }
 
-/** The club's payments that fit the `filters`, by day. One that waits on committee has its next step under it. */
+/** The club's payments that fit the `filters`, by day. One that waits on committee has a button for its next step. */
 export function Ledger({ filters, show, options, header }) {
   const { timeZone } = useClub();
   const today = localDay(useNow(), timeZone);
   const toolsFor = useTreasurerTools();
+  const query = usePayments({ ...filters, show }, options);
   const isFiltered = Object.values(filters).some(Boolean);
   return (
     <List
       rows
-      query={usePayments({ ...filters, show }, options)}
-      header={header}
+      query={query}
+      header={
+        <>
+          {header}
+          {show === 'toRefund' && query.data && !query.isPlaceholderData && (
+            <RefundAll payments={query.data} />
+          )}
+        </>
+      }
       sectionOf={({ datedAt }) => dayHeading(localDay(datedAt, timeZone), today)}
       renderItem={(payment) => (
         <LedgerRow

@@ -1,9 +1,12 @@
 import { formatDay } from '#rules/dates.js';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Initials } from '../../../components/Initials';
 import { List } from '../../../components/List';
 import { Row } from '../../../components/Row';
+import { useMemberCounts } from '../../../services/members';
 import { useNonMembers } from '../../../services/memberships';
+import { counted } from '../../../utils/words';
 
 const ALL_MEMBERS = {
   icon: 'check-bold',
@@ -13,6 +16,13 @@ const ALL_MEMBERS = {
 const NO_MATCH = { icon: 'magnify', title: 'Nobody matches', message: 'Try fewer letters.' };
 
 export function NonMembers({ search, options, onRecord }) {
+  const invited = useMemberCounts().data?.invited;
+  const notListed = invited > 0 && (
+    <Banner
+      icon="email-outline"
+      message={`${counted(invited, 'invitation is', 'invitations are')} still open. People are listed here once they accept.`}
+    />
+  );
   const renderPerson = (person) => (
     <Row
       lines={2}
@@ -35,6 +45,7 @@ export function NonMembers({ search, options, onRecord }) {
     <List
       rows
       query={useNonMembers({ search }, options)}
+      header={notListed}
       sectionOf={() => 'No current membership'}
       renderItem={renderPerson}
       keyOf={({ personRef }) => personRef}

@@ -24,7 +24,7 @@ export function OfferSheet({ itemType, offer, onClose }) {
   async function save(changes) {
     const { name, retired } = await mutateAsync({ id: offer?.id, ...changes });
     onClose();
-    snackbar(retired ? `${name} is retired` : `${name} is on sale`);
+    snackbar(retired ? `${name} is retired` : `${name} is on sale`, { tone: 'good' });
   }
 
   const form = useForm({ schema, defaults: offer ?? blank, onSubmit: save });

@@ -11,12 +11,13 @@ import { counted } from '../../../utils/words';
 
 const FINAL = { tone: 'bad', chevron: false, needsNetwork: true };
 
-function useCancelling({ id, kind, updatedAt, laterRepeats }) {
+function useCancelling({ id, kind, price, updatedAt, laterRepeats }) {
   const confirm = useConfirm();
   const snackbar = useSnackbar();
   const edit = useEditSession(id);
   const cancelRest = useCancelRest(id);
-  const message = "Every booking is cancelled, and everyone booked is told. You can't undo this.";
+  const refunds = price > 0 ? 'Those who paid are due a refund, and a pass gets its use back. ' : '';
+  const message = `Every booking is cancelled, and everyone booked is told. ${refunds}You can't undo this.`;
   const ask = (title, confirmLabel) =>
     confirm({ title, message, confirmLabel, cancelLabel: 'Go back', danger: true });
 

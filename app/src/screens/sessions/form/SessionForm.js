@@ -78,8 +78,13 @@ function CoachField({ disabled }) {
   );
 }
 
-/** The one form that creates, copies and edits. Only a new session can repeat. */
-export function SessionForm({ form, isNew }) {
+function effectOfMoving({ laterRepeats }) {
+  const told = 'Everyone booked is told of a new time or venue.';
+  return laterRepeats > 0 ? `${told} Other weeks stay as they are.` : told;
+}
+
+/** The one form that creates, copies and, given the `session`, edits. Only a new session can repeat. */
+export function SessionForm({ form, session }) {
   const { can, timeZone, currency } = useClub();
   const termsFixed = !can.includes('session.setTerms');
   useEndFollowsStart(form);
@@ -89,16 +94,15 @@ export function SessionForm({ form, isNew }) {
       <FormSection title="What">
         <ChoiceField {...field('kind')} options={KINDS} />
         <TextField {...field('title')} />
-        <TextField {...field('category')} hint="Members can filter the list by it." />
+        <TextField {...field('category')} hint="Such as Training or Rehearsals. Members filter by it." />
         <UsedCategories form={form} />
-        <ParagraphField optional {...field('description')} />
       </FormSection>
-      <FormSection title="When and where">
+      <FormSection title="When and where" hint={session && effectOfMoving(session)}>
         <FieldRow least={240}>
           <DateTimeField {...field('startsAt')} timeZone={timeZone} />
           <DateTimeField {...field('endsAt')} timeZone={timeZone} />
         </FieldRow>
-        {isNew && <RepeatField form={form} timeZone={timeZone} />}
+        {!session && <RepeatField form={form} timeZone={timeZone} />}
         <TextField {...field('venue')} icon="map-marker-outline" />
       </FormSection>
       <FormSection
@@ -111,6 +115,13 @@ export function SessionForm({ form, isNew }) {
         </FieldRow>
         {!termsFixed && <PriceWarning form={form} />}
         <CoachField disabled={termsFixed} />
+      </FormSection>
+      <FormSection title="Anything else">
+        <ParagraphField
+          optional
+          {...field('description')}
+          hint="Such as what to bring, or how to find you."
+        />
       </FormSection>
     </FormScreen>
   );

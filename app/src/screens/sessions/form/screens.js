@@ -24,7 +24,7 @@ export function NewSession({ navigation, defaults = BLANK }) {
       navigation.replace('SessionDetail', { sessionId: id });
     },
   });
-  return <SessionForm isNew form={form} />;
+  return <SessionForm form={form} />;
 }
 
 export function CopySession({ navigation, route }) {
@@ -38,7 +38,7 @@ export function CopySession({ navigation, route }) {
 }
 
 function Editor(props) {
-  return <SessionForm form={useSessionEdit(props)} />;
+  return <SessionForm form={useSessionEdit(props)} session={props.session} />;
 }
 
 export function EditSession({ navigation, route }) {
