@@ -65,9 +65,12 @@ export function useRefundEach() {
   const { attempt, caches } = useConnection();
   const clubId = useClub().id;
   return async (payments) => {
+    const replies = [];
     try {
-      for (const { id } of payments)
-        await attempt({ method: 'POST', clubId, path: `/payments/${id}/refund` });
+      for (const { id } of payments) {
+        replies.push(await attempt({ method: 'POST', clubId, path: `/payments/${id}/refund` }));
+      }
+      return replies;
     } finally {
       await caches.refetch({ clubId });
     }

@@ -17,10 +17,13 @@ const withZone = (time, instant, timeZone) => [time, zoneNote(instant, timeZone)
 export const timesOf = ({ startsAt, endsAt }, timeZone) =>
   withZone(formatTimeRange(startsAt, endsAt, timeZone), startsAt, timeZone);
 
+/** 18:00, with the zone as timesOf gives it. */
+export const timeOf = (instant, timeZone) => withZone(formatTime(instant, timeZone), instant, timeZone);
+
 /** Tomorrow, 18:00, with the zone as timesOf gives it. */
 export function dayAndTime(instant, now, timeZone) {
   const day = relativeDay(localDay(instant, timeZone), localDay(now, timeZone));
-  return `${day}, ${withZone(formatTime(instant, timeZone), instant, timeZone)}`;
+  return `${day}, ${timeOf(instant, timeZone)}`;
 }
 
 /** Sat 9 Jan, 18:00–19:30, with the zone as timesOf gives it. */

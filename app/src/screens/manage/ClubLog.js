@@ -1,4 +1,4 @@
-import { dayHeading, formatTime, localDay, zoneNote } from '#rules/dates.js';
+import { dayHeading, localDay } from '#rules/dates.js';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
 import { layout } from '../../components/layout';
@@ -8,17 +8,18 @@ import { Text } from '../../components/Text';
 import { useClub } from '../../context/ClubContext';
 import { useClubLog } from '../../services/clubs';
 import { space } from '../../theme';
+import { useNow } from '../../utils/useNow';
+import { timeOf } from '../../utils/words';
 import { wordEntry } from './logWords';
 
 function LogEntry({ entry, club }) {
   const { icon, tone, sentence } = wordEntry(entry, club);
-  const time = [formatTime(entry.at, club.timeZone), zoneNote(entry.at, club.timeZone)];
   return (
     <View style={styles.entry}>
       <IconTile icon={icon} tone={tone} size={36} />
       <View style={layout.fill}>
         <Text colour="strong">{sentence}</Text>
-        <Text variant="meta">{time.filter(Boolean).join(' ')}</Text>
+        <Text variant="meta">{timeOf(entry.at, club.timeZone)}</Text>
       </View>
     </View>
   );
@@ -26,7 +27,7 @@ function LogEntry({ entry, club }) {
 
 export function ClubLog() {
   const club = useClub();
-  const today = localDay(new Date(), club.timeZone);
+  const today = localDay(useNow(), club.timeZone);
   return (
     <Screen scroll={false}>
       <List

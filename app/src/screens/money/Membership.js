@@ -15,8 +15,8 @@ import { useNow } from '../../utils/useNow';
 import { PersonCard } from './membership/PersonCard';
 import { heldBy, useFamily } from './membership/useFamily';
 import { OfferRow } from './offers/OfferRow';
+import { OwnPaymentRow } from './OwnPaymentRow';
 import { UnpaidItems } from './UnpaidItems';
-import { OwnPaymentRow } from './YourPayments';
 
 const RECENT = 5;
 

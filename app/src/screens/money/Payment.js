@@ -1,4 +1,4 @@
-import { formatDay, formatTime, toLocal } from '#rules/dates.js';
+import { formatDay, localDay } from '#rules/dates.js';
 import { formatMoney } from '#rules/money.js';
 import { METHOD_NAMES, standingOf } from '#rules/payments.js';
 import { useNavigation } from '@react-navigation/native';
@@ -11,6 +11,7 @@ import { Section } from '../../components/Section';
 import { useAccount } from '../../context/AccountContext';
 import { useClubDetails } from '../../services/clubs';
 import { usePayment, useUnpaidItem } from '../../services/payments';
+import { timeOf } from '../../utils/words';
 import { ItemHero } from './ItemHero';
 import { Particulars } from './Particulars';
 import { HowToPay } from './payment/HowToPay';
@@ -21,10 +22,7 @@ import { RefundPolicy } from './RefundPolicy';
 import { ITEM_ICONS } from './words';
 
 function linesOf(payment, { name, can, currency, timeZone }) {
-  function when(instant) {
-    const { day, time } = toLocal(instant, timeZone);
-    return `${formatDay(day)}, ${time}`;
-  }
+  const when = (instant) => `${formatDay(localDay(instant, timeZone))}, ${timeOf(instant, timeZone)}`;
   const showsFee = can.includes('payment.manage') && payment.paidAt && payment.fee > 0;
   return {
     For: payment.personName,
@@ -41,7 +39,7 @@ function linesOf(payment, { name, can, currency, timeZone }) {
 function HeldUntil({ item, timeZone }) {
   const { heldUntil } = useUnpaidItem(item);
   return heldUntil ? (
-    <Pill tone="gold" icon="timer-outline" label={`Place held until ${formatTime(heldUntil, timeZone)}`} />
+    <Pill tone="gold" icon="timer-outline" label={`Place held until ${timeOf(heldUntil, timeZone)}`} />
   ) : null;
 }
 

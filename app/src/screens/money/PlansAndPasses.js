@@ -15,13 +15,13 @@ const KINDS = [
   {
     itemType: 'membership',
     title: 'Membership plans',
-    hint: 'A plan makes one person a member for some months.',
+    hint: 'A subscription for one person. It does not pay for sessions.',
     add: 'Add a plan',
   },
   {
     itemType: 'pass',
     title: 'Passes',
-    hint: 'Each use of a pass pays for one session, whatever its price.',
+    hint: 'Each use pays for one session, whatever its price.',
     add: 'Add a pass',
   },
 ];

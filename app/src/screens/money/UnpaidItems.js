@@ -1,4 +1,3 @@
-import { formatInstant, formatTime } from '#rules/dates.js';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
 import { Pill, Pills } from '../../components/Pill';
@@ -6,16 +5,16 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useClub } from '../../context/ClubContext';
 import { purchaseOf, useUnpaid } from '../../services/payments';
-import { dotted } from '../../utils/words';
+import { timeOf } from '../../utils/words';
 import { Amount } from './Amount';
-import { ITEM_ICONS } from './words';
+import { ITEM_ICONS, whoAndWhen } from './words';
 
 const NEXT_STEPS = { direct: 'Pay the club directly', card: 'Card payment pending' };
 
 function UnpaidRow({ item }) {
   const navigation = useNavigation();
-  const { timeZone, dependants } = useClub();
-  const { itemType, itemName, personName, startsAt, amount, heldUntil, method, paymentId } = item;
+  const club = useClub();
+  const { itemType, itemName, amount, heldUntil, method, paymentId } = item;
   const open = () =>
     paymentId
       ? navigation.navigate('Payment', { paymentId })
@@ -27,14 +26,14 @@ function UnpaidRow({ item }) {
       icon={ITEM_ICONS[itemType]}
       tone="waiting"
       title={itemName}
-      subtitle={dotted(dependants.length > 0 && personName, startsAt && formatInstant(startsAt, timeZone))}
+      subtitle={whoAndWhen(item, club)}
       right={<Amount value={amount} />}
       onPress={open}
     >
       <Pills>
         <Pill
           tone="waiting"
-          label={heldUntil ? `Pay by ${formatTime(heldUntil, timeZone)}` : NEXT_STEPS[method]}
+          label={heldUntil ? `Pay by ${timeOf(heldUntil, club.timeZone)}` : NEXT_STEPS[method]}
         />
       </Pills>
     </Row>

@@ -1,3 +1,4 @@
+import { formatInstant } from '#rules/dates.js';
 import { counted, dotted } from '../../utils/words';
 
 export const ITEM_ICONS = {
@@ -20,6 +21,10 @@ export const OUTSTANDING = {
     says: (count) => `${counted(count, 'refund')} to settle`,
   },
 };
+
+/** The line under one of the family's own purchases. It names the person only where there is a choice. */
+export const whoAndWhen = ({ personName, startsAt }, { dependants, timeZone }) =>
+  dotted(dependants.length > 0 && personName, startsAt && formatInstant(startsAt, timeZone));
 
 /** 12 months, for a plan. 10 uses · valid for 6 months, for a pass type. */
 export const termsOf = ({ periodMonths, uses, validMonths }) =>

@@ -1,7 +1,9 @@
 import { dayHeading, localDay } from '#rules/dates.js';
 import { itemLine, METHOD_NAMES, standingOf } from '#rules/payments.js';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { Initials } from '../../../components/Initials';
 import { List } from '../../../components/List';
 import { useWide } from '../../../components/useWide';
@@ -26,11 +28,16 @@ const NONE = {
     icon: 'cash-check',
     title: 'No payments yet',
     message: 'Give a session a price, or set up a plan or a pass.',
+    next: { label: 'Set up plans and passes', go: (navigation) => navigation.navigate('PlansAndPasses') },
   },
   unpaid: {
     icon: 'check-bold',
     title: 'Nothing is unpaid',
-    message: 'See No membership for who has yet to join a plan.',
+    message: 'Those who have yet to choose a plan are listed apart.',
+    next: {
+      label: 'See who has no membership',
+      go: (navigation) => navigation.setParams({ show: 'nonMembers' }),
+    },
   },
   toRefund: {
     icon: 'check-bold',
@@ -38,6 +45,22 @@ const NONE = {
     message: 'A paid booking is listed here if it is cancelled.',
   },
 };
+const SETTLED = { icon: 'check-bold', message: 'Clear the filters to check the whole club.' };
+const NONE_THAT_FIT = {
+  unpaid: { ...SETTLED, title: 'Nothing is unpaid here' },
+  toRefund: { ...SETTLED, title: 'No refunds to settle here' },
+};
+
+function NoPayments({ next, ...words }) {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      compact
+      {...words}
+      action={next && { label: next.label, onPress: () => next.go(navigation) }}
+    />
+  );
+}
 
 function LedgerRow({ payment, tool }) {
   const { timeZone } = useClub();
@@ -77,6 +100,7 @@ export function Ledger({ filters, show, options, header }) {
   const toolsFor = useTreasurerTools();
   const query = usePayments({ ...filters, show }, options);
   const isFiltered = Object.values(filters).some(Boolean);
+  const none = (isFiltered ? NONE_THAT_FIT : NONE)[show ?? 'all'] ?? NO_MATCH;
   return (
     <List
       rows
@@ -96,7 +120,7 @@ export function Ledger({ filters, show, options, header }) {
           tool={WAITS_ON_COMMITTEE.includes(standingOf(payment)) && toolsFor(payment)[0]}
         />
       )}
-      empty={{ compact: true, ...((!isFiltered && NONE[show ?? 'all']) || NO_MATCH) }}
+      empty={<NoPayments {...none} />}
     />
   );
 }

@@ -33,8 +33,8 @@ export function RefundAll({ payments }) {
       danger: true,
     };
     if (!(await confirm(question))) return;
-    await refundEach(due);
-    snackbar(`Refunded ${sumOf(due)}`, { tone: 'good' });
+    const unanswered = (await refundEach(due)).some(({ refunding }) => refunding);
+    snackbar(unanswered ? 'The refunds are on their way' : `Refunded ${sumOf(due)}`);
   }
 
   if (due.length < 2) return null;
