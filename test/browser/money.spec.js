@@ -10,6 +10,7 @@ import {
   sell,
   sellPass,
   startPayingClub,
+  usesLeft,
 } from '../support/money.js';
 import { addDependant, enrol, signUp, startClub } from '../support/people.js';
 import { expect, test } from './fixtures.js';
@@ -69,6 +70,26 @@ test('a parent pays directly for two, not while offline, and Home lists each unt
   await expect(main).toContainText(/Unpaid.*Jo Marsh.*£5\.50.*Robin Marsh.*£5\.50/);
   for (const payment of payments) await record(club, payment);
   await expect(main).not.toContainText('Unpaid');
+});
+
+test('a booking that is owed directly can be paid by card or with a pass instead', async ({
+  server,
+  openAs,
+}) => {
+  const club = await startPayingClub(server);
+  server.cards.behave(club, 'paid');
+  const member = await enrol(club);
+  const pass = await sellPass(club, member);
+  for (const title of ['Nets', 'Gala'])
+    await bookAndPay(member, await addPaidSession(club, { title }), 'direct');
+
+  const { main, press } = await visit(openAs, member, 'membership');
+  for (const name of ['Nets', 'Pay by card instead', 'Pay £5.50']) await press(name);
+  await expect(main).toContainText(/MethodCardPaid on/);
+  for (const name of ['Done', 'Gala', 'Use a pass instead', 'Pay with pass']) await press(name);
+  await expect(main).toContainText(/1 use left.*Payment history/);
+  expect(await usesLeft(member, pass)).toBe(1);
+  expect(await member.list('/payments/unpaid')).toEqual([]);
 });
 
 test('a pass chosen on the waitlist takes the place that comes free', async ({ server, openAs }) => {

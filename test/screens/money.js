@@ -150,7 +150,8 @@ export default [
   cardPayment('pending'),
   cardPayment('failed'),
   samplePayment('unpaid', 'rachel', ({ season }) => season.noah, 'Give this reference'),
-  samplePayment('to decide', 'sam', ({ camp }) => camp.elif, 'Decline the refund'),
+  samplePayment('owed for a session', 'priya', ({ camp }) => camp.anaya, 'Use a pass instead'),
+  samplePayment('to decide', 'sam', ({ camp }) => camp.elif, /cancelled \d+ days before the start/),
 
   ledger('', 'Refund due'),
   ledger('unpaid', 'payments to come in', 'Unpaid · 2'),

@@ -32,8 +32,8 @@ export const useTotals = (params, options) => useClubQuery('/payments/totals', {
 export const usePaidSessions = (params) => useClubList('/payments/sessions', { params });
 
 // A price or a hold from an earlier visit would mislead.
-export const useCheckout = (params) =>
-  useClubQuery('/payments/checkout', { params, store: 'never', gcTime: 0 });
+export const useCheckout = (params, options) =>
+  useClubQuery('/payments/checkout', { params, store: 'never', gcTime: 0, ...options });
 
 export const usePayment = (id) =>
   useClubQuery(`/payments/${encodeURIComponent(id)}`, {

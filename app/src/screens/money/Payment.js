@@ -16,8 +16,10 @@ import { ItemHero } from './ItemHero';
 import { Particulars } from './Particulars';
 import { HowToPay } from './payment/HowToPay';
 import { Outcome } from './payment/Outcome';
-import { PayerAction, usePayerOptions } from './payment/PayerActions';
+import { PayerAction } from './payment/PayerAction';
 import { useTreasurerTools } from './payment/useTreasurerTools';
+import { useWaysOut } from './payment/useWaysOut';
+import { useWaysToSettle } from './payment/useWaysToSettle';
 import { RefundPolicy } from './RefundPolicy';
 import { ITEM_ICONS } from './words';
 
@@ -30,6 +32,7 @@ function linesOf(payment, { name, can, currency, timeZone }) {
     Club: name,
     Method: METHOD_NAMES[payment.method],
     [payment.paidAt ? 'Paid on' : 'Started on']: when(payment.datedAt),
+    'Cancelled on': payment.refund && payment.droppedAt && when(payment.droppedAt),
     'Refunded on': payment.refundedAt && when(payment.refundedAt),
     Reference: payment.reference,
     "Club's fee": showsFee && formatMoney(payment.fee, currency),
@@ -47,16 +50,19 @@ function Options({ options }) {
   if (options.length === 0) return null;
   return (
     <Card rows>
-      {options.map((option) => (
-        <Row needsNetwork key={option.title} chevron={false} {...option} />
+      {options.map(({ id, ...option }) => (
+        <Row needsNetwork key={id ?? option.title} chevron={false} {...option} />
       ))}
     </Card>
   );
 }
 
+function PayerOptions({ payment, club }) {
+  return <Options options={[...useWaysToSettle(payment, club), ...useWaysOut(payment)]} />;
+}
+
 function PaymentPage({ payment, club, onRefresh }) {
   const isOwn = useAccount().user.id === payment.userId;
-  const payerOptions = usePayerOptions(payment);
   const toolsFor = useTreasurerTools();
   const tools = toolsFor(payment);
   const standing = standingOf(payment);
@@ -76,7 +82,7 @@ function PaymentPage({ payment, club, onRefresh }) {
     >
       <Outcome payment={payment} />
       {isOwn && standing === 'unpaid' && <HowToPay club={club} reference={payment.reference} />}
-      {isOwn && <Options options={payerOptions} />}
+      {isOwn && <PayerOptions payment={payment} club={club} />}
       {standing === 'undecided' && <RefundPolicy club={club} />}
       {tools.length > 0 && (
         <Section title="For the committee">

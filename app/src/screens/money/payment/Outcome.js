@@ -1,5 +1,6 @@
 import { STANDING_NAMES, standingOf } from '#rules/payments.js';
 import { Banner } from '../../../components/Banner';
+import { counted } from '../../../utils/words';
 import { STANDING_LOOKS } from '../standingLooks';
 
 const BOUGHT = {
@@ -7,6 +8,15 @@ const BOUGHT = {
   membership: 'The membership is active.',
   pass: 'The pass is ready to use.',
 };
+
+const HOUR_MS = 3_600_000;
+
+/** A refund policy usually turns on this, and speaks in hours up to 72. */
+function noticeGiven({ startsAt, droppedAt }) {
+  const hours = Math.floor((Date.parse(startsAt) - Date.parse(droppedAt)) / HOUR_MS);
+  if (hours < 1) return "with less than an hour's notice";
+  return `${hours > 72 ? counted(Math.floor(hours / 24), 'day') : counted(hours, 'hour')} before the start`;
+}
 
 const MESSAGES = {
   paid: ({ itemType }) => BOUGHT[itemType],
@@ -26,7 +36,8 @@ const MESSAGES = {
     dropped
       ? 'What this was for is cancelled, or was paid for in another way. The club owes the money back.'
       : "The card provider didn't make the refund, so the committee must try again.",
-  undecided: () => "The booking was cancelled. The committee decides on a refund, by the club's policy.",
+  undecided: (payment) =>
+    `The booking was cancelled ${noticeGiven(payment)}. The committee decides on a refund, by the club's policy.`,
   declined: () => 'The booking was cancelled, and the committee has decided not to refund it.',
   refunding: () => "We've asked the card provider for the refund, and will go on asking until it answers.",
   refunded: ({ method }) =>
