@@ -39,9 +39,7 @@ export function AgendaCard({ entry }) {
         <Initials id={clubId} name={clubName} />
         <View style={styles.words}>
           <Text variant="meta">{clubName}</Text>
-          <Text variant="cardTitle" colour="navy">
-            {entry.title}
-          </Text>
+          <Text variant="cardTitle">{entry.title}</Text>
           <Text colour="quiet">{dotted(timesOf(entry, entry.timeZone), entry.venue)}</Text>
           <Pills>
             {entry.people.map((person) => (

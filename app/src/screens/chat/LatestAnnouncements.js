@@ -31,7 +31,7 @@ function Announcements({ items, now }) {
           <View style={styles.byline}>
             <IconTile icon="bullhorn-outline" tone="gold" size={36} />
             <View style={layout.fill}>
-              <Text variant="cardTitle" colour="navy" numberOfLines={1}>
+              <Text variant="cardTitle" numberOfLines={1}>
                 {authorOf(message)}
               </Text>
               <Text variant="meta">{dayAndTime(message.sentAt, now, timeZone)}</Text>
