@@ -26,8 +26,8 @@ import welcome from '../screens/welcome/routes';
  * needs      an action in the club's `can`. Without it the screen says "You don't have access".
  * options    more options for its stack. Welcome and unverified screens have no header.
  * icon       for its tab, tile or row.
- * tile, row  { says, label (the title if left out) }, to list a club screen on Manage or an account
- *            screen on Profile. See useMenu.
+ * tile, row  { group, says, label (the title if left out) }, to list a club screen on Manage or an account
+ *            screen on Profile, in one of the groups that those screens name. See useMenu.
  * badge      for a tab: (club) => a count.
  * warm       for a tab: the reads it opens with, [{ path, params, list }], which the picker fetches ahead.
  */
