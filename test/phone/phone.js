@@ -69,18 +69,25 @@ function find(description, query) {
   return waitFor(found, { onTimeout });
 }
 
+/** Acts on what a query finds in the same moment. By the end of a wait, a redraw may have replaced it. */
+async function actOn(description, query, action) {
+  const matches = query();
+  if (matches.length > 0) return act(async () => void action(matches));
+  await find(description, query);
+  return actOn(description, query, action);
+}
+
 const CONTROL = new RegExp(`^(${CONTROL_ROLES.join('|')})$`);
 
 /** Presses the first control with exactly this text or label, once it is there and enabled. */
 export async function press(name) {
   const enabled = () => inReach().queryAllByRole(CONTROL, { name, disabled: false });
-  const [control] = await find(`enabled control "${name}"`, enabled);
-  await act(async () => void fireEvent.press(control));
+  await actOn(`enabled control "${name}"`, enabled, ([control]) => fireEvent.press(control));
 }
 
 export async function type(label, text) {
-  const fields = await find(`field "${label}"`, () => inReach().queryAllByLabelText(label));
-  await act(async () => void fireEvent.changeText(fields.at(-1), text));
+  const labelled = () => inReach().queryAllByLabelText(label);
+  await actOn(`field "${label}"`, labelled, (fields) => fireEvent.changeText(fields.at(-1), text));
 }
 
 /** Waits for a text, or part of one, to be on the screen. */
