@@ -82,8 +82,10 @@ const latestFirst = pagedBy({ startsAt: sessions.startsAt, id: sessions.id }, { 
 export async function pageOfPaidSessions({ db, clubId }, { after, limit }) {
   // Given `exists`, the planner may read all the club's payments first.
   const hasPayments = sql`(select true from ${payments} where ${payments.itemId} = ${sessions.id} limit 1)`;
+  // With the title apart, the sessions that have none are passed over in their index.
+  const title = sql`(select title from sessions listed where listed.id = sessions.id)`;
   const rows = await db
-    .select({ id: sessions.id, title: sessions.title, startsAt: sessions.startsAt })
+    .select({ id: sessions.id, title, startsAt: sessions.startsAt })
     .from(sessions)
     .where(and(eq(sessions.clubId, clubId), hasPayments, latestFirst.after(after)))
     .orderBy(...latestFirst.order)
