@@ -535,7 +535,7 @@ CREATE INDEX "payments_to_sum" ON "payments" USING btree ("club_id","dated_at") 
 CREATE INDEX "payments_by_status" ON "payments" USING btree ("club_id","status","dated_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_type" ON "payments" USING btree ("club_id","item_type","dated_at","id");--> statement-breakpoint
 CREATE INDEX "payments_to_refund" ON "payments" USING btree ("club_id","dated_at","id") WHERE "payments"."refund" in ('due', 'undecided');--> statement-breakpoint
-CREATE INDEX "payments_by_item" ON "payments" USING btree ("item_id","dated_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_item" ON "payments" USING btree ("club_id","item_id","dated_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_payer" ON "payments" USING btree ("user_id","club_id","dated_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_person" ON "payments" USING btree ("person_ref","item_id");--> statement-breakpoint
 CREATE INDEX "payments_by_booking" ON "payments" USING btree ("booking_id");--> statement-breakpoint

@@ -99,7 +99,7 @@ export const payments = clubTable(
     index('payments_by_status').on(t.clubId, t.status, t.datedAt, t.id),
     index('payments_by_type').on(t.clubId, t.itemType, t.datedAt, t.id),
     index('payments_to_refund').on(t.clubId, t.datedAt, t.id).where(awaitsRefund(t)),
-    index('payments_by_item').on(t.itemId, t.datedAt, t.id),
+    index('payments_by_item').on(t.clubId, t.itemId, t.datedAt, t.id),
     index('payments_by_payer').on(t.userId, t.clubId, t.datedAt, t.id),
     index('payments_by_person').on(t.personRef, t.itemId),
     index('payments_by_booking').on(t.bookingId),
