@@ -155,6 +155,24 @@ describe('the waitlist', () => {
     assert.deepEqual(await statuses(second, third), ['cancelled', 'confirmed']);
   });
 
+  test('someone who waited while the session became free is confirmed, and owes nothing', async () => {
+    const { ann, ben, committee, session } = await setUp({ price: 500 });
+    await committee.patch('/club', { paymentInstructions: 'Cash on the night' });
+    await book(ann, session);
+    const waiting = await book(ben, session);
+    await ben.post('/payments', {
+      itemType: 'session',
+      itemId: session.id,
+      personRef: ben.id,
+      method: 'direct',
+    });
+    await editSession(committee, session, { price: 0, capacity: 2 });
+
+    const { status, paidWith, price } = await readBooking(ben, waiting);
+    const [{ unpaid }] = await ben.list('/clubs');
+    assert.deepEqual([status, paidWith, price, unpaid], ['confirmed', 'free', 0, 0]);
+  });
+
   test('P3: after the start nobody books, only committee cancels, and nobody is promoted or told', async () => {
     const { ann, ben, cat, committee, session, statuses } = await setUp();
     const [first, second] = [await book(ann, session), await book(ben, session)];

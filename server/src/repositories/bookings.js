@@ -37,6 +37,10 @@ export async function choosePass({ db }, id, passId) {
   await db.update(bookings).set({ passId }).where(eq(bookings.id, id));
 }
 
+export async function waivePrice({ db }, ids) {
+  await db.update(bookings).set({ price: 0, passId: null }).where(inArray(bookings.id, ids));
+}
+
 const standing = selectWhere('standing_bookings', and(onSessions, notCancelled));
 
 /** The bookings of these sessions that have not been cancelled. */

@@ -2,7 +2,7 @@
 // whose sessions the caller has locked.
 import { HOLD_MINUTES, isOpen } from '#rules/places.js';
 import { later } from '../moments.js';
-import { dueAPlace, lapsedHolds, setBookingState } from '../repositories/bookings.js';
+import { dueAPlace, lapsedHolds, setBookingState, waivePrice } from '../repositories/bookings.js';
 import { groupedBy, idsOf } from '../rows.js';
 import { tellClub } from './live.js';
 import { applyChosenPayment, releaseMoney } from './money/bookingMoney.js';
@@ -65,10 +65,22 @@ export async function expireHolds(call, sessions) {
   await cancelBookings(call, await lapsedHolds(call, idsOf(sessions)), 'hold_lapsed');
 }
 
+/** Nobody pays for a place on a session that has become free while they waited. Gives the bookings. */
+async function waiveIfNowFree(call, bookings, sessions) {
+  const freeIds = new Set(idsOf(sessions.filter(({ price }) => price === 0)));
+  const isWaived = ({ sessionId, price }) => price > 0 && freeIds.has(sessionId);
+  const waived = bookings.filter(isWaived);
+  if (waived.length === 0) return bookings;
+  await releaseMoney(call, waived, 'by_club');
+  await waivePrice(call, idsOf(waived));
+  return bookings.map((booking) => (isWaived(booking) ? { ...booking, price: 0 } : booking));
+}
+
 /** Gives every free place to the front of the waitlist. Bookings in `justMade` get no notice of it. */
 export async function promoteWaiting(call, sessions, justMade = []) {
   const open = sessions.filter((session) => isOpen(session, call.now));
-  const placed = await givePlaces(call, await dueAPlace(call, idsOf(open)));
+  const due = await dueAPlace(call, idsOf(open));
+  const placed = await givePlaces(call, await waiveIfNowFree(call, due, open));
   const newIds = new Set(idsOf(justMade));
   const promotedTo = (wanted) => placed.filter(({ id, status }) => status === wanted && !newIds.has(id));
   await notifyFamilies(call, 'booking.promoted', promotedTo('confirmed'));
