@@ -56,13 +56,24 @@ test('with no Firebase files, the error screen recovers and Crashlytics is never
 });
 
 describe('with Firebase files', () => {
+  const enablePromiseRejectionTracker = jest.fn();
+
   beforeAll(() => {
     Constants.expoConfig.extra.crashReports = true;
+    Object.assign(globalThis, { __DEV__: false, HermesInternal: { enablePromiseRejectionTracker } });
     startCrashReports();
+    globalThis.__DEV__ = true;
   });
 
   test('a screen that throws is reported by kind and place, with no token, address or text', async () => {
     await crashAndRecover();
+    expectOneCleanReport({ fatal: false });
+  });
+
+  test('so is a promise that fails with nobody waiting for it', () => {
+    const [{ allRejections, onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+    expect(allRejections).toBe(true);
+    onUnhandled(1, privateError());
     expectOneCleanReport({ fatal: false });
   });
 

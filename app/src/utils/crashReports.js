@@ -32,4 +32,12 @@ export function startCrashReports() {
   // Crashlytics has just put in its own handler, which would send each message as it is.
   const sendAndStop = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, fatal) => sendAndStop(withoutDetails(error), fatal));
+
+  // Crashlytics watches only a Promise library that Hermes does not use. In development, React Native shows these.
+  if (__DEV__) return;
+  globalThis.HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (id, reason) => reportCrash(reason),
+    onHandled() {},
+  });
 }
