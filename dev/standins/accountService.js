@@ -64,6 +64,7 @@ export const accountService = {
   register: signIn,
   reset: signIn,
   forgot: async () => {},
+  keptToken: async () => null,
   signOut: () => removeStored(SIGNED_IN),
 
   async refresh() {

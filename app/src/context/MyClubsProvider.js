@@ -7,7 +7,7 @@ export function MyClubsProvider({ children }) {
   const { request } = useConnection();
   // A club that is missing from this list is wiped from the device, so it has to be the whole list.
   const queryFn = async () => ({ items: await readEveryPage(request, { path: '/clubs' }) });
-  const query = useAccountQuery('/clubs', { queryFn });
+  const query = useAccountQuery('/clubs', { queryFn, store: 'first' });
 
   const lists = useMemo(() => {
     const rows = query.data?.items ?? [];

@@ -1,6 +1,6 @@
 import { deviceName } from '../utils/deviceName';
 import { send } from '../utils/http';
-import { dropRefreshToken, keepRefreshToken, refreshProof, TOKEN_DELIVERY } from '../utils/tokenStore';
+import { dropTokens, keepTokens, keptToken, refreshProof, TOKEN_DELIVERY } from '../utils/tokenStore';
 
 // The accounts interface. A "grant" is `{ token, user }`. Screens reach it through useAccount().
 
@@ -8,7 +8,7 @@ const post = (path, body, token) => send({ method: 'POST', path, body, token });
 
 async function obtainGrant(path, body) {
   const { token, refreshToken, user } = await post(path, body);
-  await keepRefreshToken(refreshToken);
+  await keepTokens({ user, token, refreshToken });
   return { token, user };
 }
 
@@ -20,6 +20,7 @@ export const accountService = {
   register: signInBy('/auth/register'),
   reset: signInBy('/auth/reset'),
   forgot: (details) => post('/auth/forgot', details),
+  keptToken,
 
   /** Gives a new grant, or null when the sign-in is over. It throws when the server could not say. */
   async refresh() {
@@ -27,15 +28,16 @@ export const accountService = {
     try {
       return proof && (await obtainGrant('/auth/refresh', proof));
     } catch (error) {
-      if (error.status !== 401) throw error;
-      await dropRefreshToken();
+      // By the code, because a proxy in front of the server can answer 401 too.
+      if (error.code !== 'not_signed_in') throw error;
+      await dropTokens();
       return null;
     }
   },
 
   async signOut(token) {
     await post('/auth/logout', {}, token);
-    await dropRefreshToken();
+    await dropTokens();
   },
 
   /** Any call made as a person: `{ token, clubId, method, path, params, body }`. */

@@ -1,6 +1,7 @@
 import { clearTab, inTurn, onOtherTab, tellOtherTabs } from '../utils/browserTabs';
 import { createListeners } from '../utils/listeners';
 import { onOnlineChange } from '../utils/online';
+import { removeSharedCopies } from '../utils/saveFile';
 import { readStored, removeStored, removeUnder, storageKey, writeStored } from '../utils/storage';
 import { accountService } from './accountService';
 import { createConnection } from './connection';
@@ -20,6 +21,10 @@ const settleSignOut = () =>
     if (grant) await accountService.signOut(grant.token);
     await removeStored(SIGN_OUT_OWED);
   }).catch(leaveForLater);
+
+// With no token the first call refreshes, which also finishes a sign-out that was cut short.
+const tokenToResume = async (userId) =>
+  (await readStored(SIGN_OUT_OWED)) ? null : accountService.keptToken(userId).catch(leaveForLater);
 
 /**
  * Who is signed in on this device. Its state is `{ ready, user, connection, expired }`.
@@ -47,7 +52,7 @@ export function createAccountStore() {
     const { user, connection } = state;
     show({ expired: expired && Boolean(user) });
     if (!user) return;
-    Promise.allSettled([pushService.dismissAll(), pushService.unregister()]);
+    Promise.allSettled([pushService.dismissAll(), pushService.unregister(), removeSharedCopies()]);
     await connection.close();
     if (expired) return;
     clearTab();
@@ -87,8 +92,9 @@ export function createAccountStore() {
 
   async function restore() {
     const user = await readStored(USER);
+    const token = user && (await tokenToResume(user.id));
     if (state.ready) return;
-    if (user) return enter({ user });
+    if (user) return enter({ user, token });
     // Safari clears a quiet site's storage but keeps its cookie, so the sign-in may still be good.
     await inTurn(refresh).catch(() => state.ready || show({}));
     await settleSignOut();
@@ -124,6 +130,8 @@ export function createAccountStore() {
       reloadUser: () => updateUser('GET', '/me'),
 
       async signOut() {
+        // First, so that even a full device has room to note the sign-out.
+        await removeStored(USER);
         await writeStored(SIGN_OUT_OWED, true);
         await leaveEverywhere({ expired: false });
         await settleSignOut();

@@ -6,3 +6,5 @@ export async function saveFile({ name, type, bytes }) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEPT_MS);
 }
+
+export const removeSharedCopies = async () => {};
