@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { AppState, Dimensions, Linking, Modal } from 'react-native';
+import { AppState, Dimensions, Linking } from 'react-native';
 import App from '../../app/App';
+import { SheetWindow } from '../../app/src/components/SheetWindow';
 import { accountService } from '../../app/src/services/accountService';
 import { CONTROL_ROLES } from '../support/controls';
 import { callsEnded, setOnline } from './support/network';
@@ -53,7 +54,7 @@ export async function restart(path) {
 }
 
 // While a sheet is open, only what is in it can be reached.
-const inReach = () => within(screen.UNSAFE_queryAllByType(Modal).at(-1) ?? screen.UNSAFE_root);
+const inReach = () => within(screen.UNSAFE_queryAllByType(SheetWindow).at(-1) ?? screen.UNSAFE_root);
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useId } from 'react';
 import { OverlayActions, OverlayState } from './overlayContext';
 import { Overlays } from './Overlays';
@@ -13,7 +14,8 @@ export function Sheet({ visible, ...frame }) {
   const { addSheet } = useContext(OverlayActions);
   const { question, topSheet = id } = useContext(OverlayState);
   const covered = Boolean(question) || topSheet !== id;
-  const open = Boolean(visible);
+  // A link or a push can open another screen at any time. The sheet then waits with its own.
+  const open = useIsFocused() && Boolean(visible);
 
   useEffect(() => (open ? addSheet(id) : undefined), [open, addSheet, id]);
 

@@ -1,12 +1,13 @@
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radius, shadows, space } from '../theme';
 import { IconButton } from './IconButton';
+import { SheetWindow } from './SheetWindow';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 import { useWide } from './useWide';
 
-/** Draws a Sheet. A browser puts stacked modals side by side, so a `covered` one must hide itself. */
+/** Draws a Sheet, or a question. */
 export function SheetFrame({
   title,
   subtitle,
@@ -22,16 +23,10 @@ export function SheetFrame({
   const wide = useWide();
   const insets = useSafeAreaInsets();
   const shape = wide ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }];
+  const edges = { paddingTop: insets.top + space.xxl, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      aria-hidden={Platform.OS === 'web' && covered}
-      onRequestClose={onClose}
-    >
+    <SheetWindow label={title} covered={covered} onClose={onClose}>
       {/* Keyboards and screen readers have the Close button, so the scrim takes no focus. */}
       <Pressable
         aria-hidden
@@ -40,7 +35,7 @@ export function SheetFrame({
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.window}>
-        <View style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + space.xxl }]}>
+        <View style={[styles.stage, wide && styles.centred, edges]}>
           <SlideIn onAccessibilityEscape={onClose} style={[styles.panel, shape, fill && styles.tall]}>
             <View style={styles.heading}>
               <View style={styles.titles}>
@@ -73,7 +68,7 @@ export function SheetFrame({
         </View>
       </KeyboardAvoidingView>
       {overlays}
-    </Modal>
+    </SheetWindow>
   );
 }
 

@@ -2,7 +2,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { act, render } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { instant, price, requiredText } from '#rules/schemas/common.js';
@@ -12,6 +11,7 @@ import { FormSheet } from '../../../app/src/components/form/FormSheet';
 import { PriceField, TextField } from '../../../app/src/components/form/TextField';
 import { useForm } from '../../../app/src/components/form/useForm';
 import { OverlayProvider } from '../../../app/src/components/OverlayProvider';
+import { SheetWindow } from '../../../app/src/components/SheetWindow';
 import { press, screen, see, type } from '../phone';
 import { pick } from '../support/datePicker';
 
@@ -50,7 +50,7 @@ async function openForm(onSubmit = jest.fn()) {
   return onSubmit;
 }
 
-const pressBack = () => act(async () => void screen.UNSAFE_getAllByType(Modal).at(-1).props.onRequestClose());
+const pressBack = () => act(async () => void screen.UNSAFE_getAllByType(SheetWindow).at(-1).props.onClose());
 
 test("the phone's own picker chooses a start by the club's clocks", async () => {
   const onSubmit = await openForm();
