@@ -3,25 +3,33 @@ import { ThemeProvider } from 'react-native-paper';
 import { paperTheme } from '../theme';
 import { OverlayActions, OverlayState } from './overlayContext';
 import { Overlays } from './Overlays';
+import { useNoticeTime } from './Snackbar';
 
 /** Holds the app's one question and one snackbar. It goes inside SafeAreaProvider. */
 export function OverlayProvider({ children }) {
   const [question, setQuestion] = useState(null);
   const [notice, setNotice] = useState(null);
   const [sheets, setSheets] = useState([]);
-  const settle = useRef(null);
+  const unanswered = useRef(null);
 
-  const actions = useMemo(
-    () => ({
+  const actions = useMemo(() => {
+    function answer(agreed) {
+      unanswered.current?.resolve(agreed);
+      unanswered.current = null;
+      setQuestion(null);
+    }
+    return {
+      answer,
       confirm: (asked) =>
         new Promise((resolve) => {
-          settle.current?.(false);
-          settle.current = resolve;
+          answer(false);
+          unanswered.current = { ...asked, resolve };
           setQuestion(asked);
         }),
-      answer(agreed) {
-        setQuestion(null);
-        settle.current(agreed);
+      withdraw(scope) {
+        const isOfScope = (overlay) => overlay?.scopes?.includes(scope);
+        if (isOfScope(unanswered.current)) answer(false);
+        setNotice((shown) => (isOfScope(shown) ? null : shown));
       },
       snackbar: (message, options) => setNotice({ message, ...options }),
       dismissNotice: () => setNotice(null),
@@ -29,9 +37,9 @@ export function OverlayProvider({ children }) {
         setSheets((open) => [...open, id]);
         return () => setSheets((open) => open.filter((other) => other !== id));
       },
-    }),
-    [],
-  );
+    };
+  }, []);
+  useNoticeTime(notice, actions.dismissNotice);
   const topSheet = sheets.at(-1);
   const state = useMemo(() => ({ question, notice, topSheet }), [question, notice, topSheet]);
 

@@ -11,15 +11,18 @@ const ICONS = { good: 'check-circle', bad: 'alert-circle' };
 
 const readingTime = ({ message, action }) => (action ? 7000 : 3500) + message.length * 50;
 
-export function Snackbar({ notice, atTop, onDismiss }) {
-  const insets = useSafeAreaInsets();
-
+/** Speaks a notice and ends it in time. It is not part of Snackbar, which is drawn afresh in each sheet. */
+export function useNoticeTime(notice, onDismiss) {
   useEffect(() => {
     if (!notice) return undefined;
     AccessibilityInfo.announceForAccessibility(notice.message);
     const timer = setTimeout(onDismiss, readingTime(notice));
     return () => clearTimeout(timer);
   }, [notice, onDismiss]);
+}
+
+export function Snackbar({ notice, atTop, onDismiss }) {
+  const insets = useSafeAreaInsets();
 
   const act = () => {
     onDismiss();

@@ -3,3 +3,5 @@ import { OverlayActions } from './overlayContext';
 
 /** Gives `snackbar(message, { tone: 'good' | 'bad', action: { label, onPress } })`. */
 export const useSnackbar = () => useContext(OverlayActions).snackbar;
+
+export const useDismissSnackbar = () => useContext(OverlayActions).dismissNotice;

@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Loaded } from '../components/Loaded';
+import { OverlayScope } from '../components/OverlayScope';
 import { Screen } from '../components/Screen';
 import { CacheProvider } from '../context/CacheProvider';
 import { ClubContext, useClubs } from '../context/ClubContext';
@@ -52,7 +53,9 @@ export function ClubGate({ clubId }) {
   return (
     <ClubContext value={club}>
       <CacheProvider clubId={clubId}>
-        <ClubStack />
+        <OverlayScope name={club.name}>
+          <ClubStack />
+        </OverlayScope>
       </CacheProvider>
     </ClubContext>
   );

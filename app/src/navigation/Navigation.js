@@ -1,4 +1,5 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { OverlayScope } from '../components/OverlayScope';
 import { useAccount, useConnection } from '../context/AccountContext';
 import { CacheProvider } from '../context/CacheProvider';
 import { MyClubsProvider } from '../context/MyClubsProvider';
@@ -39,7 +40,9 @@ export function Navigation() {
   return (
     <CacheProvider key={user.id}>
       <MyClubsProvider>
-        <SignedIn userId={user.id} arrivals={arrivals} />
+        <OverlayScope>
+          <SignedIn userId={user.id} arrivals={arrivals} />
+        </OverlayScope>
       </MyClubsProvider>
     </CacheProvider>
   );

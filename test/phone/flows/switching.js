@@ -8,6 +8,7 @@ import {
   restart,
   screen,
   see,
+  seeNoMore,
   server,
   setAppState,
   setOffline,
@@ -81,6 +82,30 @@ test('a half-filled form asks before a link switches club', async () => {
   await followLink(linkTo(choir));
   await press('Discard');
   await see(choir.session.title);
+});
+
+test("a link into another club takes the first club's question away, unanswered", async () => {
+  const { person, football, choir } = await inTwoClubs(server);
+  await openAs(person, `/c/${football.id}/permissions`);
+  await press('Leave this club');
+  await see(`Leave ${football.name}?`);
+
+  await followLink(linkTo(choir));
+
+  await see(choir.session.title);
+  await seeNoMore(football.name);
+  expect(await person.list('/clubs')).toHaveLength(2);
+});
+
+test('a link does not leave a sheet over the screen that it opens', async () => {
+  const { person, choir } = await inTwoClubs(server);
+  await openAs(person, `/c/${choir.id}`);
+  await press(/^Switch club/);
+
+  await followLink(linkTo(choir));
+
+  await press('Book');
+  await see('Booking confirmed');
 });
 
 test('S5 a restart with an expired token and no network shows the active club, then catches up', async () => {
