@@ -1,16 +1,11 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colours } from '../theme';
+import { onToggleKey } from './toggleKeys';
 
 const TOGGLES = ['checkbox', 'radio', 'switch'];
 
 /** Anything that can be pressed. It darkens under a finger or pointer, or lightens when `onNavy`. */
-export function Tappable({ role = 'button', label, onNavy, onPress, style, children, ...rest }) {
-  // React Native for Web presses only buttons with the space bar.
-  const pressOnSpace = (event) => {
-    if (event.key !== ' ' || rest.disabled) return;
-    event.preventDefault();
-    onPress();
-  };
+export function Tappable({ role = 'button', label, onNavy, style, children, ...rest }) {
   const wash = (pressed) => ({
     borderRadius: StyleSheet.flatten(style)?.borderRadius,
     backgroundColor: colours[`${pressed ? 'pressed' : 'hover'}${onNavy ? 'OnNavy' : ''}`],
@@ -20,8 +15,7 @@ export function Tappable({ role = 'button', label, onNavy, onPress, style, child
     <Pressable
       role={role}
       aria-label={label}
-      onPress={onPress}
-      onKeyDown={TOGGLES.includes(role) ? pressOnSpace : undefined}
+      onKeyDown={TOGGLES.includes(role) ? onToggleKey : undefined}
       style={style}
       {...rest}
     >
