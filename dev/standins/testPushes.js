@@ -1,7 +1,7 @@
 import { readStored, storageKey } from '../../app/src/utils/storage';
 
 const SCHEDULE = [
-  { seconds: 10, title: 'Test reminder', body: 'Tap to open Sessions.', page: '/sessions' },
+  { seconds: 5, title: 'Test reminder', body: 'Tap to open Sessions.', page: '/sessions' },
   { seconds: 30, title: 'Test announcement', body: 'Tap to open Home.', page: '' },
   { seconds: 60, title: 'Test message', body: 'Tap to open Chat.', page: '/chat' },
 ];

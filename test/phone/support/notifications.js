@@ -51,3 +51,5 @@ export function addNotificationResponseReceivedListener(listener) {
   system.tapListeners.add(listener);
   return { remove: () => system.tapListeners.delete(listener) };
 }
+
+export const scheduleNotificationAsync = ({ content }) => receive({ data: { body: content.data } });
