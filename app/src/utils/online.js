@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { onBrowserNetworkChange } from './browserNetwork';
+import { onForeground } from './foreground';
 import { SERVER_URL } from './serverAddress';
 
 // Left alone, NetInfo probes Google. What matters is whether our own server answers.
@@ -19,6 +20,9 @@ onlineManager.setEventListener((setOnline) =>
     setOnline(isConnected !== false && isInternetReachable !== false),
   ),
 );
+
+// iOS tells a sleeping app nothing of the network.
+onForeground(() => NetInfo.refresh());
 
 export const isOnline = () => onlineManager.isOnline();
 
