@@ -9,7 +9,7 @@ export function Badge({ count, dot, gold, label = dot ? 'Unread' : `${count} unr
   return (
     <View accessible role="img" aria-label={label} style={[dot && [styles.dot, fill], style]}>
       {!dot && (
-        <PaperBadge size={22} style={[styles.count, fill, gold && styles.onGold]}>
+        <PaperBadge size={22} maxFontSizeMultiplier={1.3} style={[styles.count, fill, gold && styles.onGold]}>
           {count > 99 ? '99+' : count}
         </PaperBadge>
       )}
@@ -18,7 +18,13 @@ export function Badge({ count, dot, gold, label = dot ? 'Unread' : `${count} unr
 }
 
 const styles = StyleSheet.create({
-  count: { paddingHorizontal: 6, fontWeight: '700' },
+  count: {
+    height: 'auto',
+    lineHeight: 22,
+    borderRadius: radius.round,
+    paddingHorizontal: 6,
+    fontWeight: '700',
+  },
   onGold: { color: colours.navy },
   dot: { width: 10, height: 10, borderRadius: radius.round },
 });

@@ -75,6 +75,7 @@ export function Row({
           onPress={onPress}
           chevron={chevron}
           aria-current={selected}
+          accessibilityState={{ selected }}
           style={bodyStyle}
           {...rest}
         >

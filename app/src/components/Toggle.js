@@ -1,22 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-import { colours, radius } from '../theme';
 import { Icon } from './Icon';
 import { Row } from './Row';
+import { SwitchTrack } from './SwitchTrack';
 
 /** A Row that is a switch: `label`, `says`, `value`, `onChange(on)`, and any of Row's props. */
 export function SwitchRow({ label, says, value, onChange, ...row }) {
-  const track = (
-    <View style={[styles.track, value && styles.on]}>
-      <View style={styles.thumb}>{value ? <Icon name="check" size={16} /> : null}</View>
-    </View>
-  );
   return (
     <Row
       role="switch"
       aria-checked={Boolean(value)}
       title={label}
       subtitle={says}
-      right={track}
+      right={<SwitchTrack on={Boolean(value)} />}
       chevron={false}
       onPress={() => onChange(!value)}
       {...row}
@@ -44,16 +38,3 @@ export function TickRow({ label, says, value, onChange, role = 'checkbox', ...ro
     />
   );
 }
-
-const styles = StyleSheet.create({
-  track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: colours.outline },
-  on: { alignItems: 'flex-end', backgroundColor: colours.navy },
-  thumb: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 24,
-    height: 24,
-    borderRadius: radius.round,
-    backgroundColor: colours.card,
-  },
-});

@@ -86,7 +86,9 @@ const styles = StyleSheet.create({
   column: { gap: space.xs, width: 224, padding: space.md },
   tab: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: 56,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
