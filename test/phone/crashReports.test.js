@@ -56,7 +56,8 @@ test('with no Firebase files, the error screen recovers and Crashlytics is never
 });
 
 describe('with Firebase files', () => {
-  const enablePromiseRejectionTracker = jest.fn();
+  const tracking = {};
+  const enablePromiseRejectionTracker = (options) => Object.assign(tracking, options);
 
   beforeAll(() => {
     Constants.expoConfig.extra.crashReports = true;
@@ -71,9 +72,8 @@ describe('with Firebase files', () => {
   });
 
   test('so is a promise that fails with nobody waiting for it', () => {
-    const [{ allRejections, onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
-    expect(allRejections).toBe(true);
-    onUnhandled(1, privateError());
+    expect(tracking.allRejections).toBe(true);
+    tracking.onUnhandled(1, privateError());
     expectOneCleanReport({ fatal: false });
   });
 

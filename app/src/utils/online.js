@@ -14,15 +14,17 @@ NetInfo.configure({
 });
 onBrowserNetworkChange(() => NetInfo.refresh());
 
-// NetInfo's null means "not known yet", which is not offline.
-onlineManager.setEventListener((setOnline) =>
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    setOnline(isConnected !== false && isInternetReachable !== false),
-  ),
-);
-
-// iOS tells a sleeping app nothing of the network.
-onForeground(() => NetInfo.refresh());
+onlineManager.setEventListener((setOnline) => {
+  const stops = [
+    // NetInfo's null means "not known yet", which is not offline.
+    NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+      setOnline(isConnected !== false && isInternetReachable !== false),
+    ),
+    // iOS tells a sleeping app nothing of the network.
+    onForeground(() => NetInfo.refresh()),
+  ];
+  return () => stops.forEach((stop) => stop());
+});
 
 export const isOnline = () => onlineManager.isOnline();
 

@@ -53,11 +53,11 @@ test('Download my data hands a file to the share sheet, and signing out removes 
 });
 
 test('a restart goes on with the token in the secure store, and refreshes only once it has expired', async () => {
-  const person = await signUp(server);
-  await accountService.signIn({ email: person.email, password: person.password });
-  const { token } = keptTokens();
-  await openAs(null);
+  await openAs(await signUp(server));
   await see("You're not in any club yet");
+  const { token } = keptTokens();
+  await restart('/account/dependants');
+  await see('No dependants yet');
   expect(keptTokens().token).toBe(token);
 
   server.clock.advance({ minutes: 16 });
