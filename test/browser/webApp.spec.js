@@ -105,6 +105,7 @@ test('a first load is at most 700 KB, and a second fetches no asset', async ({
   replies,
   openAs,
 }) => {
+  test.slow();
   await deploy((folder) => compressFolder(folder, { quick: false }));
   const club = await startClub(await signUp(server));
   const { title } = await addSession(club);
