@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { colours, radius, space, tones } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const ICONS = { good: 'check-circle-outline', waiting: 'alert-outline', bad: 'alert-circle-outline' };
 
 /** A notice that stays in the page. `action` holds a Button's props. */
-export function Banner({ tone = 'info', icon, title, message, action, onDismiss, style, children }) {
+export function Banner({ tone = 'info', icon, title, message, action, style, children }) {
   const { colour, fill, edge } = tones[tone];
   return (
     <View
@@ -27,7 +26,6 @@ export function Banner({ tone = 'info', icon, title, message, action, onDismiss,
         {children}
         {action ? <Button small kind="outline" style={styles.action} {...action} /> : null}
       </View>
-      {onDismiss && <IconButton icon="close" label="Dismiss" onPress={onDismiss} style={styles.dismiss} />}
     </View>
   );
 }
@@ -36,5 +34,4 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: 10, padding: space.md, borderRadius: radius.pill, borderWidth: 1 },
   words: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', marginTop: space.sm, backgroundColor: colours.card },
-  dismiss: { margin: -space.md, marginLeft: 0 },
 });

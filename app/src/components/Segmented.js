@@ -8,11 +8,11 @@ import { Text } from './Text';
  * Two to four choices side by side, each `{ value, label, icon, tone }`. The chosen one fills with its
  * tone's colour, or navy. `label` names the group for a screen reader.
  */
-export function Segmented({ label, options, value, onChange, disabled, style }) {
+export function Segmented({ label, options, value, onChange, disabled }) {
   // Nearly even, with enough slack for one long label to fit on the smallest phone.
   const share = { minWidth: `${Math.floor(84 / options.length)}%` };
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, disabled && styles.off, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, disabled && styles.off]}>
       {options.map((option) => {
         const chosen = option.value === value;
         const colour = chosen ? 'onNavy' : 'navy';

@@ -1,16 +1,16 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colours, radius, shadows, space, tones } from '../theme';
+import { colours, radius, space } from '../theme';
 import { Text } from './Text';
 
-/** A figure over its `label`. `tone` colours the figure. `onNavy` suits a Hero. */
-export function Stat({ value, label, tone = 'info', onNavy, style }) {
+/** A figure over its `label`, for a Hero. */
+export function Stat({ value, label }) {
   return (
-    <View accessible style={[styles.stat, onNavy ? styles.onNavy : styles.onPage, style]}>
-      <Text variant="title" colour={onNavy ? 'gold' : tones[tone].colour}>
+    <View accessible style={styles.stat}>
+      <Text variant="title" colour="gold">
         {value}
       </Text>
-      <Text variant="meta" colour={onNavy ? 'quietOnNavy' : 'quiet'}>
+      <Text variant="meta" colour="quietOnNavy">
         {label}
       </Text>
     </View>
@@ -18,11 +18,11 @@ export function Stat({ value, label, tone = 'info', onNavy, style }) {
 }
 
 /** Stats side by side. They wrap when they do not fit. */
-export function Stats({ style, children }) {
+export function Stats({ children }) {
   const stats = Children.toArray(children);
   const share = { minWidth: `${Math.floor(100 / stats.length) - 3}%` };
   return (
-    <View style={[styles.stats, style]}>
+    <View style={styles.stats}>
       {stats.map((stat) => (
         <View key={stat.key} style={[styles.cell, share]}>
           {stat}
@@ -40,7 +40,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.card,
     paddingVertical: 10,
     borderRadius: radius.card,
+    backgroundColor: colours.night,
   },
-  onPage: { backgroundColor: colours.card, ...shadows.card },
-  onNavy: { backgroundColor: colours.night },
 });

@@ -5,10 +5,10 @@ import { Button } from '../Button';
 import { FormContext } from './useField';
 
 /** Holds the fields of a `form` from useForm, under its banner. FormScreen and FormSheet include one. */
-export function Form({ form, style, children }) {
+export function Form({ form, children }) {
   return (
     <FormContext value={form}>
-      <View style={[styles.form, style]}>
+      <View style={styles.form}>
         {form.problem ? <Banner tone="bad" message={form.problem} /> : null}
         {children}
       </View>

@@ -32,7 +32,6 @@ export function useField(name, { typed } = {}) {
     noteId,
     value: field.value,
     error: fieldState.error?.message,
-    submit: form.submit,
     onEnter: () => pressEnter(form, name),
     onChange(value, unreadable) {
       entry.current.unreadable = unreadable;

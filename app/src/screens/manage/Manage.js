@@ -22,9 +22,9 @@ const GROUPS = {
 function HeadCount({ adults, dependants, invited }) {
   return (
     <Stats>
-      <Stat onNavy label={adults === 1 ? 'Adult' : 'Adults'} value={adults} />
-      <Stat onNavy label={dependants === 1 ? 'Child' : 'Children'} value={dependants} />
-      <Stat onNavy label="Invited" value={invited} />
+      <Stat label={adults === 1 ? 'Adult' : 'Adults'} value={adults} />
+      <Stat label={dependants === 1 ? 'Child' : 'Children'} value={dependants} />
+      <Stat label="Invited" value={invited} />
     </Stats>
   );
 }
