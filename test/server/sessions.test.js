@@ -48,7 +48,14 @@ describe('creating', () => {
         repeatId: null,
       },
     );
-    assert.deepEqual(await server.sql`select kind from threads where id = ${threadId}`, [{ kind: 'event' }]);
+  });
+
+  test("a thread's kind equals its session's kind", async () => {
+    const club = await newClub();
+    const { threadId } = await addSession(club, { kind: 'event' });
+
+    const thread = await club.founder.get(`/threads/${threadId}`);
+    assert.equal(thread.kind, 'event');
   });
 
   test('bad input gets an error at its field and makes nothing', async () => {
