@@ -17,6 +17,8 @@ function projectFor(platform) {
     modulePaths: [path.join(__dirname, 'node_modules')],
     resolver: support('resolver.cjs'),
     transform: { ...preset.transform, [SCRIPTS]: [support('transformer.cjs'), babelOptions] },
+    // react-native-paper publishes CommonJS, so it needs no Babel transform.
+    transformIgnorePatterns: [...preset.transformIgnorePatterns, '/react-native-paper/lib/commonjs/.*\\.js$'],
     clearMocks: true,
     testEnvironment: support('environment.mjs'),
     setupFilesAfterEnv: [support('nativeModules.js'), support('eachTest.js')],

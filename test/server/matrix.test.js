@@ -27,21 +27,26 @@ describe('each kind of caller gets the expected answer', () => {
       const isClubRoute = declarations.get(nameOf(row)).scope === 'club';
       assert.equal(Boolean(row.can), isClubRoute, "a club route's row names the action in `can`");
 
+      // A rejected request mutates no fixture, so all rejected non-members reuse one request.
+      let nonMemberRequest;
+      async function getNonMemberRequest() {
+        nonMemberRequest ??= await askOf(row, world, world.callers.member);
+        return nonMemberRequest;
+      }
+
       for (const kind of ANYONE) {
         const caller = world.callers[kind];
         const isAllowed = row.allowed.includes(kind);
         const isInClub = IN_CLUB.includes(kind);
-        const ask = await askOf(
-          row,
-          world,
-          caller.id && (isAllowed || isInClub) ? caller : world.callers.member,
-        );
+        const fixtureOwner = caller.id ? caller : world.callers.member;
+        const request =
+          isAllowed || isInClub ? await askOf(row, world, fixtureOwner) : await getNonMemberRequest();
 
         if (row.can && isInClub) {
-          const { can } = await caller.get(ask.about ?? '/club');
+          const { can } = await caller.get(request.about ?? '/club');
           assert.equal(can.includes(row.can), isAllowed, `${kind}: can is ${can}`);
         }
-        const { status, body } = await attempt(caller, row, ask);
+        const { status, body } = await attempt(caller, row, request);
         const refusal = kind === 'signedOut' ? 401 : 403;
         const outcome = status < 300 ? 'allowed' : status;
         assert.equal(outcome, isAllowed ? 'allowed' : refusal, `${kind}: ${status} ${JSON.stringify(body)}`);
