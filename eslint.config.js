@@ -80,15 +80,40 @@ export default defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: "Metro would bundle all of it. Import 'date-fns/addDays' and so on." },
-        {
-          name: 'date-fns-tz',
-          message: "Metro would bundle all of it. Import 'date-fns-tz/toZonedTime' and so on.",
-        },
         { name: '@expo/vector-icons', message: 'This bundles every icon font. Use components/Icon.' },
         {
           name: 'react-native',
           importNames: ['Alert'],
           message: 'It does nothing on the web. Use useConfirm.',
+        },
+      ],
+    },
+  },
+  // Code that passes in a browser and in Jest but throws on iOS and Android.
+  {
+    files: ['app/src/**', 'rules/**', 'dev/standins/**'],
+    ignores: ['**/*.web.js'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'document', 'localStorage', 'sessionStorage', 'navigator', 'BroadcastChannel'].map(
+          (name) => ({
+            name,
+            message: `React Native lacks the browser's ${name} API. Use it in a .web.js module.`,
+          }),
+        ),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=Text] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/^(Template)?Literal$/])',
+          message: 'React Native throws on a text node, including whitespace, outside <Text>.',
+        },
+        {
+          selector:
+            'MemberExpression:matches([property.name=/^(toSorted|groupBy|fromAsync|withResolvers)$/], [object.name=Intl][property.name!=/^(DateTimeFormat|NumberFormat|Collator)$/])',
+          message: 'Hermes does not implement this API on every platform.',
         },
       ],
     },
