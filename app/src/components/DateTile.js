@@ -24,7 +24,13 @@ export function DateTile({ day, strong }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 50, paddingVertical: 5, borderRadius: radius.input, backgroundColor: colours.tint },
+  tile: {
+    minWidth: 50,
+    paddingHorizontal: 2,
+    paddingVertical: 5,
+    borderRadius: radius.input,
+    backgroundColor: colours.tint,
+  },
   strong: { backgroundColor: colours.navy },
   weekday: { letterSpacing: 0.6, textTransform: 'uppercase' },
   date: { lineHeight: 20 },

@@ -5,7 +5,6 @@ import { List } from '../../components/List';
 import { RolePill } from '../../components/RolePill';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { useClubs } from '../../context/ClubContext';
 import { useOpen } from '../../navigation/useOpen';
 import { WaysIn } from '../picker/WaysIn';
@@ -34,11 +33,7 @@ export function MyClubs() {
           </Row>
         )}
         empty={{ title: "You're not in any club yet", message: 'Join one with its code, or start your own.' }}
-        footer={
-          <Section title="Add a club">
-            <WaysIn />
-          </Section>
-        }
+        footer={<WaysIn title="Add a club" />}
       />
       <ActionSheet
         visible={chosen}
