@@ -1,5 +1,4 @@
 import { enrol, startClub } from '../../test/support/people.js';
-import { addressOf } from '../logins.js';
 
 export const after = ['people'];
 
@@ -13,7 +12,6 @@ const CLUBS = {
       member: 'priya siobhan marcus yusuf rachel owen alexandra',
     },
     juniors: 'zara anaya niamh tobi lily emre noah bartholomew finn cian femi elif carys',
-    invited: { kofi: 'coach', lucy: 'member' },
   },
   choir: {
     details: { name: 'Ashcombe Community Choir', kind: 'choir' },
@@ -24,20 +22,18 @@ const CLUBS = {
       member: 'tom priya joyce imran beatrice owen helen rachel',
     },
     juniors: 'rohan carys lily',
-    invited: { nina: 'member' },
   },
   hall: {
     details: { name: 'Little Marden Village Hall', kind: 'hall' },
     founder: 'graham',
     roles: { committee: 'joyce', coach: 'dan beatrice', member: 'sam arthur imran zoe marcus leah' },
     juniors: 'zara tobi',
-    invited: {},
   },
 };
 
 /** Gives `clubs.football`, `clubs.choir` and `clubs.hall`. Each has its `founder`, calling it. */
 export default async function addClubs({ people, children, ago }) {
-  async function addClub({ details, founder, roles, juniors, invited }) {
+  async function addClub({ details, founder, roles, juniors }) {
     let days = 90;
     const club = await ago({ days }, () => startClub(people[founder], details));
     const joining = juniors.split(' ').map((key) => children[key]);
@@ -52,9 +48,6 @@ export default async function addClubs({ people, children, ago }) {
     await join(people[founder]);
     for (const [role, keys] of Object.entries(roles)) {
       for (const key of keys.split(' ')) await join(people[key], role);
-    }
-    for (const [key, role] of Object.entries(invited)) {
-      await club.founder.post('/invitations', { email: addressOf(key), role });
     }
     return club;
   }

@@ -64,7 +64,9 @@ const PURCHASES = [
 
 /** Gives `offers`, by the names above, and `payments`, by item and person: `payments.camp.anaya`. */
 export default async function addMoney({ server, clubs, sessions, people, children, ago }) {
-  for (const [key, settings] of Object.entries(SETTINGS)) await clubs[key].founder.patch('/club', settings);
+  for (const [clubKey, settings] of Object.entries(SETTINGS)) {
+    await ago({ days: 41 }, () => clubs[clubKey].founder.patch('/club', settings));
+  }
   const offers = await addOffers(clubs);
   const startsAt = new Date(Date.parse(sessions.camp.startsAt) + 4 * 86_400_000).toISOString();
   const tournament = await addSession(clubs.football, {
