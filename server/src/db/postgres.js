@@ -3,7 +3,8 @@ import { DatabaseUnavailable, redactedError } from './errors.js';
 import { LONGEST_WAIT_MS, runTransaction } from './transaction.js';
 import { VALUE_SETTINGS } from './values.js';
 
-const POOL_SIZE = 10;
+// One Node thread cannot keep more backends busy, and a pool of 10 lowers the rate in the `reads` benchmark.
+const POOL_SIZE = 5;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 const KEEP_ALIVE_MS = 30_000;
 const RELISTEN_MS = 500;

@@ -4,6 +4,7 @@ import { bookings } from '../db/schema/bookings.js';
 import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
 import { inFamily } from './family.js';
+import { aggregateToJson, isoText } from './json.js';
 import { familyMarks } from './marks.js';
 import { ANY_PAGE_ROWS, PAGE_ROWS, pagedBy } from './paging.js';
 import { earliestStart, firstOfFamily, isLive, isOnSession, placesLeft } from './places.js';
@@ -63,12 +64,21 @@ function bookedByFamily(filters) {
   return sql`${sessions.id} = any(${ids})`;
 }
 
-function listQuery(db, filters) {
+function buildListQuery(db, filters) {
   const paging = pagedBy(filters.mine ? UNINDEXED_KEYS : KEYS, { descending: filters.past });
   const places = placesOf(db);
   const marks = filters.past && { familyMarks: familyMarks(sessions.id, USER) };
+  const fields = {
+    ...listed,
+    ...marks,
+    startsAt: isoText(sessions.startsAt),
+    endsAt: isoText(sessions.endsAt),
+    updatedAt: isoText(sessions.updatedAt),
+    placesLeft: places.placesLeft,
+    familyStatus: places.familyStatus,
+  };
   return db
-    .select(named({ ...listed, ...marks, placesLeft: places.placesLeft, familyStatus: places.familyStatus }))
+    .select(named(fields))
     .from(sessions)
     .crossJoinLateral(places)
     .where(and(eq(sessions.clubId, CLUB), filters.mine ? bookedByFamily(filters) : fitting(KEYS, filters)))
@@ -76,13 +86,16 @@ function listQuery(db, filters) {
     .limit(ANY_PAGE_ROWS);
 }
 
-const list = preparedByFilters('sessions', (db, filters) => listQuery(db, filters).getSQL());
+const getListStatement = preparedByFilters('sessions', (db, filters) =>
+  aggregateToJson(buildListQuery(db, filters)),
+);
 
 export async function listSessions({ db, clubId, user, now }, { limit, ...filters }) {
   const { past, category, after } = filters;
   const paging = past ? latestFirst : soonestFirst;
   const values = { clubId, userId: user.id, now, category, limit, ...paging.keysIn(after) };
-  return paging.page(await list(filters)(db, values), limit);
+  const [{ rows }] = await getListStatement(filters)(db, values);
+  return paging.page(rows, limit);
 }
 
 const inFull = prepared('session_in_full', (db) => {
