@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { addDays } from '#rules/dates.js';
 import { book, cancelBooking, editSession, readBooking, readSession } from '../support/bookings.js';
-import { addDependant, addSession, enrol, signUp, startClub } from '../support/people.js';
+import { addDependant, addSession, createAccount, enrol, startClub } from '../support/people.js';
 import { queriesOf } from '../support/queries.js';
 import { startServer } from '../support/server.js';
 
@@ -11,8 +11,8 @@ after(server.stop);
 
 /** A club with its committee, a session of one place, and three members. Ann has a child in it. */
 async function setUp(details) {
-  const club = await startClub(await signUp(server));
-  const person = await signUp(server, { name: 'Ann Lee' });
+  const club = await startClub(await createAccount(server));
+  const person = await createAccount(server, { name: 'Ann Lee' });
   const child = await addDependant(person, { name: 'Robin Lee' });
   const [ann, ben, cat] = await Promise.all([
     enrol(club, 'member', { person, dependantIds: [child.id] }),
@@ -274,7 +274,7 @@ describe('a session that is over', () => {
 });
 
 test("handing on a leaver's places tells of each one, in no more queries for four than for one", async () => {
-  const club = await startClub(await signUp(server));
+  const club = await startClub(await createAccount(server));
 
   async function leaveFrom(titles) {
     const [leaver, next] = await Promise.all([enrol(club), enrol(club)]);

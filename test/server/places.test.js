@@ -3,12 +3,12 @@ import { after, test } from 'node:test';
 import * as fc from 'fast-check';
 import { book, cancelBooking, editSession, readSession } from '../support/bookings.js';
 import { assertPlacesGoInOrder, assertTapsMakeOneBooking } from '../support/bookingRaces.js';
-import { addSession, enrol, signUp, startClub } from '../support/people.js';
+import { addSession, createAccount, enrol, startClub } from '../support/people.js';
 import { startServer } from '../support/server.js';
 
 const server = await startServer();
 after(server.stop);
-const club = await startClub(await signUp(server));
+const club = await startClub(await createAccount(server));
 const committee = club.founder;
 const members = await Promise.all(Array.from({ length: 50 }, () => enrol(club)));
 

@@ -5,13 +5,13 @@ import { notify } from '../../server/src/services/notify.js';
 import { inClub } from '../../server/src/repositories/walls.js';
 import { book, cancelBooking } from '../support/bookings.js';
 import { addPhone, bookedMember, startServerWithGateway } from '../support/notifications.js';
-import { enrol, memberRow, signInAgain, signUp, startClub } from '../support/people.js';
+import { createAccount, enrol, memberRow, signInAgain, startClub } from '../support/people.js';
 
 const server = await startServerWithGateway();
 const { gateway, mailbox } = server;
 after(server.stop);
 afterEach(() => gateway.setState('up'));
-const club = await startClub(await signUp(server));
+const club = await startClub(await createAccount(server));
 
 const changeMails = ({ email }) => mailbox.sentTo(email).filter(({ subject }) => /has changed/.test(subject));
 
@@ -32,19 +32,19 @@ async function heldBack(edit, meanwhile) {
 
 describe('devices', () => {
   test('a device starts with everything on, and a save changes only what it names', async () => {
-    const person = await signUp(server);
+    const person = await createAccount(server);
     const phone = await addPhone(person);
     await phone.save({ chat: false, leadHours: 3 });
     const { deviceId, mail, ...read } = await phone.read();
     const rest = { reminders: true, announcements: true, changes: true, allOff: false };
     assert.deepEqual(read, { ...rest, chat: false, leadHours: 3, serverPushes: true, getsPushes: true });
 
-    const { chat, getsPushes } = await (await signUp(server)).get(phone.path);
+    const { chat, getsPushes } = await (await createAccount(server)).get(phone.path);
     assert.deepEqual({ chat, getsPushes }, { chat: true, getsPushes: false });
   });
 
   test('bad input is refused at its field, and changes nothing', async () => {
-    const phone = await addPhone(await signUp(server));
+    const phone = await addPhone(await createAccount(server));
     const before = await phone.read();
     const bad = { leadHours: 2, platform: 'pager', chat: 'yes', pushToken: 'x'.repeat(1025) };
     const error = await phone.save({ ...bad, allOff: true }).catch((refusal) => refusal);
@@ -53,7 +53,7 @@ describe('devices', () => {
   });
 
   test('past 20 devices, old browsers are forgotten before a phone is', async () => {
-    const person = await signUp(server);
+    const person = await createAccount(server);
     const phone = await addPhone(person);
     const saving = (_, n) => person.put(`/devices/browser-${n}`, { platform: 'web', chat: false });
     await Promise.all(Array.from({ length: 25 }, saving));

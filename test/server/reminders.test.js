@@ -4,13 +4,13 @@ import { formatTime } from '#rules/dates.js';
 import { earlier, later } from '../../server/src/moments.js';
 import { book, cancelBooking } from '../support/bookings.js';
 import { addPhone, bookedMember, startServerWithGateway } from '../support/notifications.js';
-import { addDependant, addSession, enrol, signInAgain, signUp, startClub } from '../support/people.js';
+import { addDependant, addSession, createAccount, enrol, signInAgain, startClub } from '../support/people.js';
 
 const server = await startServerWithGateway();
 const { gateway, mailbox } = server;
 after(server.stop);
 afterEach(() => gateway.setState('up'));
-const club = await startClub(await signUp(server), { timeZone: 'Asia/Kolkata' });
+const club = await startClub(await createAccount(server), { timeZone: 'Asia/Kolkata' });
 
 const pushed = ({ token }) => gateway.sentTo(token).filter(({ message }) => message.startsWith('Reminder'));
 const counts = (...phones) => phones.map((phone) => pushed(phone).length);
@@ -57,7 +57,11 @@ test("each device gets one reminder, at its own lead time, in the club's time zo
 });
 
 test('the coach and each confirmed family get one, and the waitlist and an unpaid hold none', async () => {
-  const [coach, waiting, parent] = [await enrol(club, 'coach'), await enrol(club), await signUp(server)];
+  const [coach, waiting, parent] = [
+    await enrol(club, 'coach'),
+    await enrol(club),
+    await createAccount(server),
+  ];
   const children = [await addDependant(parent), await addDependant(parent, { name: 'Kit Taylor' })];
   const guardian = await enrol(club, 'member', {
     person: parent,

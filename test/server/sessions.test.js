@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, describe, test } from 'node:test';
 import { addDays, formatTime } from '#rules/dates.js';
 import { book, cancelBooking, editSession, readBooking, readSession } from '../support/bookings.js';
-import { addDependant, addSession, enrol, memberRow, signUp, startClub } from '../support/people.js';
+import { addDependant, addSession, createAccount, enrol, memberRow, startClub } from '../support/people.js';
 import { startServer } from '../support/server.js';
 import { openSocket } from '../support/socket.js';
 
@@ -12,7 +12,7 @@ afterEach(server.clock.reset);
 
 const inHours = (hours) => server.clock.after({ hours });
 const inWeeks = (weeks) => addDays(inHours(72).slice(0, 10), weeks * 7);
-const newClub = async () => startClub(await signUp(server));
+const newClub = async () => startClub(await createAccount(server));
 const titles = async (person, query = '') =>
   (await person.list(`/sessions${query}`)).map(({ title }) => title);
 
@@ -118,7 +118,7 @@ describe('listing', () => {
 
   test("the filters give a category, the family's bookings and a coach's sessions", async () => {
     const club = await newClub();
-    const person = await signUp(server);
+    const person = await createAccount(server);
     const child = await addDependant(person);
     const coach = await enrol(club, 'coach', { person, dependantIds: [child.id] });
     const match = await addSession(club, { title: 'Match', category: 'Matches', startsAt: inHours(1) });

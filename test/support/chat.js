@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { book } from './bookings.js';
-import { addSession, enrol, signUp, startClub } from './people.js';
+import { addSession, createAccount, enrol, startClub } from './people.js';
 import { openSocket } from './socket.js';
 
 /** Sends a frame, and gives the message that was saved. A refusal is thrown with its `status` and `code`. */
@@ -45,7 +45,7 @@ export const unreadOf = async (person) =>
 
 /** A new club with a session, its `coach`, and `ann` and `ben`, who are booked on it. */
 export async function conversation(server) {
-  const club = await startClub(await signUp(server, { name: 'Pat Secretary' }));
+  const club = await startClub(await createAccount(server, { name: 'Pat Secretary' }));
   const [coach, ann, ben] = await Promise.all([
     enrol(club, 'coach', { name: 'Cora Whistle' }),
     enrol(club, 'member', { name: 'Ann Archer' }),

@@ -13,7 +13,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { clientFor } from './client.js';
-import { addSession, enrol, signUp, startClub } from './people.js';
+import { addSession, createAccount, enrol, signUp, startClub } from './people.js';
 import { connectSocket } from './socket.js';
 
 export const COMMITTEE = ['committee'];
@@ -31,7 +31,7 @@ export async function loadRows() {
 }
 
 async function someoneWho(server, does) {
-  const person = await signUp(server);
+  const person = await createAccount(server);
   await does(person);
   return person;
 }
@@ -41,10 +41,10 @@ async function someoneWho(server, does) {
  * `session(details)` makes a new session, which the assigned coach coaches.
  */
 export async function makeWorld(server) {
-  const club = await startClub(await signUp(server));
+  const club = await startClub(await createAccount(server));
   const making = {
     unverified: signUp(server, { verified: false }),
-    stranger: signUp(server),
+    stranger: createAccount(server),
     invited: someoneWho(server, ({ email }) =>
       club.founder.post('/invitations', { email, role: 'committee' }),
     ),

@@ -1,11 +1,11 @@
 import { book } from './bookings.js';
-import { addSession, signUp, startClub } from './people.js';
+import { addSession, createAccount, startClub } from './people.js';
 
 export const INSTRUCTIONS = 'Sort code 00-11-22, account 12345678';
 
 /** A new club that can be paid directly. */
 export async function startPayingClub(server, details) {
-  const club = await startClub(await signUp(server, { name: 'Tess Treasurer' }), details);
+  const club = await startClub(await createAccount(server, { name: 'Tess Treasurer' }), details);
   await club.founder.patch('/club', { paymentInstructions: INSTRUCTIONS });
   return club;
 }

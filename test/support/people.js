@@ -53,6 +53,12 @@ export async function signUp(server, options = {}) {
   return person;
 }
 
+/** Returns the same client as `signUp`, without the HTTP registration, password hash or verification mail. */
+export async function createAccount(server, { name = 'Sam Taylor' } = {}) {
+  const { password, ...grant } = await server.insertAccount({ name, email: newAddress() });
+  return signedIn(server, grant, password);
+}
+
 /** The same person on another device. */
 export async function signInAgain({ server, email, password }, more) {
   return signedIn(
@@ -76,7 +82,7 @@ export async function memberRow(club, person) {
 
 /** Brings `person`, or someone new with a `name`, into the club with a role. Gives them, calling it. */
 export async function enrol(club, role = 'member', { person, name, dependantIds } = {}) {
-  const joiner = person ?? (await signUp(club.founder.server, { name }));
+  const joiner = person ?? (await createAccount(club.founder.server, { name }));
   await joiner.post('/clubs/join', { joinCode: club.joinCode, dependantIds });
   if (role !== 'member') await club.founder.patch(`/members/${(await memberRow(club, joiner)).id}`, { role });
   return joiner.in(club);

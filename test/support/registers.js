@@ -1,4 +1,4 @@
-import { addDependant, addSession, enrol, signUp, startClub } from './people.js';
+import { addDependant, addSession, createAccount, enrol, startClub } from './people.js';
 
 const MINUTE_MS = 60_000;
 
@@ -28,9 +28,9 @@ export async function marksOn(taker, session) {
  * Ada, Ben and Cy are booked on it. Their `sister`, Zoë Møller, is in the club and is not.
  */
 export async function setUpRegister(server, { person, name, title = 'Nets' } = {}) {
-  const club = await startClub(await signUp(server, { name: 'Sam Okafor' }), name && { name });
+  const club = await startClub(await createAccount(server, { name: 'Sam Okafor' }), name && { name });
   const coach = await enrol(club, 'coach', { person, name: 'Dan Whitlock' });
-  const guardian = await signUp(server, { name: 'Pat Lee' });
+  const guardian = await createAccount(server, { name: 'Pat Lee' });
   const names = ['Zoë Møller', 'Ada', 'Ben', 'Cy'];
   const family = await Promise.all(names.map((each) => addDependant(guardian, { name: each })));
   const parent = await enrol(club, 'member', { person: guardian, dependantIds: family.map(({ id }) => id) });

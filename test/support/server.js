@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import pino from 'pino';
 import { startHatstand } from '../../server/src/server.js';
 import { readSettings } from '../../server/src/settings.js';
+import { insertVerifiedAccount } from './accountFixture.js';
 import { movableClock } from './clock.js';
 import { freshDatabase } from './database.js';
 import { startMailbox } from './mailbox.js';
@@ -44,6 +45,7 @@ export async function startServer({ env = {}, database: given = freshDatabase() 
     logs,
     takeErrors: () => errors.splice(0),
     transaction,
+    insertAccount: (details) => transaction((call) => insertVerifiedAccount(call, details)),
 
     /** A tag for SQL that runs outside every club, and gives its rows. */
     sql: (...template) => transaction(async ({ db }) => (await db.execute(sql(...template))).rows),

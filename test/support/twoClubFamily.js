@@ -1,12 +1,12 @@
 import { book } from './bookings.js';
-import { addDependant, addSession, enrol, signUp, startClub } from './people.js';
+import { addDependant, addSession, createAccount, enrol, startClub } from './people.js';
 
 /**
  * A parent with Ada in a swimming club and Ben in a drama group. Ada is booked on `lesson`, and
  * `rehearsal`, which starts half-way through it, is still open to Ben.
  */
 export async function twoClubFamily(server) {
-  const [parent, swimFounder, dramaFounder] = await Promise.all([1, 2, 3].map(() => signUp(server)));
+  const [parent, swimFounder, dramaFounder] = await Promise.all([1, 2, 3].map(() => createAccount(server)));
   const swim = await startClub(swimFounder, { name: 'Otters Swimming' });
   const drama = await startClub(dramaFounder, { name: 'Footlights Drama', kind: 'community' });
   const ada = await addDependant(parent, { name: 'Ada Taylor' });

@@ -1,14 +1,14 @@
-import { addSession, enrol, memberRow, signUp, startClub } from './people.js';
+import { addSession, createAccount, enrol, memberRow, startClub } from './people.js';
 
 async function clubWithSession(server, { name, kind, ...session }) {
-  const club = await startClub(await signUp(server, { name: 'Pat Secretary' }), { name, kind });
+  const club = await startClub(await createAccount(server, { name: 'Pat Secretary' }), { name, kind });
   return { ...club, session: await addSession(club, session) };
 }
 
 /** Someone who is committee at `football` and a member of `choir`. Each club has one `session`. */
 export async function inTwoClubs(server) {
   const [person, football, choir] = await Promise.all([
-    signUp(server, { name: 'Jo Marsh' }),
+    createAccount(server, { name: 'Jo Marsh' }),
     clubWithSession(server, { name: 'Riverside Juniors', kind: 'sport', title: 'Penalty practice' }),
     clubWithSession(server, {
       name: 'Ashcombe Choir',

@@ -1,11 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LIMITS } from '#rules/limits.js';
-import { addDependant, addSession, enrol, memberRow, signUp, startClub } from '../../support/people.js';
+import {
+  addDependant,
+  addSession,
+  createAccount,
+  enrol,
+  memberRow,
+  startClub,
+} from '../../support/people.js';
 
 export default (server) => {
   async function bookedChild() {
-    const club = await startClub(await signUp(server));
+    const club = await startClub(await createAccount(server));
     const parent = await enrol(club);
     const child = await addDependant(parent);
     await parent.put(`/club/dependants/${child.id}`);
@@ -25,7 +32,7 @@ export default (server) => {
   });
 
   test('a date of birth must be a real day that has come', async () => {
-    const parent = await signUp(server);
+    const parent = await createAccount(server);
     for (const dateOfBirth of ['2019-02-29', '14/05/2017', '2150-01-01', null]) {
       await assert.rejects(addDependant(parent, { dateOfBirth }), ({ fields }) => 'dateOfBirth' in fields);
     }
@@ -74,7 +81,7 @@ export default (server) => {
   });
 
   test('an account has a limited number of dependants', async () => {
-    const parent = await signUp(server);
+    const parent = await createAccount(server);
     for (let count = 0; count < LIMITS.dependants; count += 1) await addDependant(parent);
     await assert.rejects(addDependant(parent), { status: 409, code: 'too_many_dependants' });
   });

@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
-import { addDependant, enrol, memberRow, newAddress, signUp, startClub } from '../../support/people.js';
+import {
+  addDependant,
+  createAccount,
+  enrol,
+  memberRow,
+  newAddress,
+  startClub,
+} from '../../support/people.js';
 
 const CHILDREN = ["Siobhán O'Connor", 'ÉMILE Zola', 'Łukasz Sørensen', 'Жанна Ким', 'bea 100%'];
 
@@ -11,7 +18,7 @@ export default (server) => {
     (await who.list(`/members?${new URLSearchParams(query)}`)).map(({ name }) => name);
 
   before(async () => {
-    club = await startClub(await signUp(server, { name: 'Pat Lee' }));
+    club = await startClub(await createAccount(server, { name: 'Pat Lee' }));
     coach = await enrol(club, 'coach', { name: 'Chris Wood' });
     for (const name of CHILDREN) {
       await club.founder.put(`/club/dependants/${(await addDependant(club.founder, { name })).id}`);
@@ -74,8 +81,8 @@ export default (server) => {
   });
 
   test('the club log says who joined, and who invited, promoted and removed whom, newest first', async () => {
-    const { founder, ...logged } = await startClub(await signUp(server, { name: 'Pat' }));
-    const jo = await signUp(server, { name: 'Jo' });
+    const { founder, ...logged } = await startClub(await createAccount(server, { name: 'Pat' }));
+    const jo = await createAccount(server, { name: 'Jo' });
     await (await enrol({ founder, ...logged }, 'member', { name: 'Al' })).post('/club/leave');
     await founder.post('/invitations', { email: jo.email, role: 'member' });
     await jo.post(`/clubs/${logged.id}/accept`);

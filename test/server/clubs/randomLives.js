@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { signUp, startClub } from '../../support/people.js';
+import { createAccount, startClub } from '../../support/people.js';
 import { modelClub } from './model.js';
 
 const PEOPLE = 4;
@@ -58,7 +58,7 @@ export default (server) => {
   }
 
   test('random joins, invitations, role changes, removals and calls never differ from the model', async () => {
-    const people = await Promise.all(Array.from({ length: PEOPLE }, () => signUp(server)));
+    const people = await Promise.all(Array.from({ length: PEOPLE }, () => createAccount(server)));
     const outcomes = new Set();
 
     async function live(life) {

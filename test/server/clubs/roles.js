@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDependant, addSession, enrol, memberRow, signUp, startClub } from '../../support/people.js';
+import {
+  addDependant,
+  addSession,
+  createAccount,
+  enrol,
+  memberRow,
+  startClub,
+} from '../../support/people.js';
 import { openSocket } from '../../support/socket.js';
 
 const pathOf = async (club, person) => `/members/${(await memberRow(club, person)).id}`;
@@ -14,7 +21,7 @@ const WAYS_OUT = {
 };
 
 export default (server) => {
-  const newClub = async () => startClub(await signUp(server));
+  const newClub = async () => startClub(await createAccount(server));
 
   test('a change of role is told to the open app with a reason, and judges the very next call', async () => {
     const club = await newClub();
@@ -66,7 +73,7 @@ export default (server) => {
 
   test('a club closes when its only adult leaves: its code and invitations end', async () => {
     const club = await newClub();
-    const invitee = await signUp(server);
+    const invitee = await createAccount(server);
     await club.founder.put(`/club/dependants/${(await addDependant(club.founder)).id}`);
     await club.founder.post('/invitations', { email: invitee.email, role: 'member' });
     await assert.rejects(club.founder.patch(await pathOf(club, club.founder), { role: 'member' }), LAST);
@@ -82,7 +89,7 @@ export default (server) => {
   for (const [way, go] of Object.entries(WAYS_OUT)) {
     test(`${way} takes the children too, frees the family's places and clears their coaching, in that club only`, async () => {
       const [club, other] = [await newClub(), await newClub()];
-      const person = await signUp(server);
+      const person = await createAccount(server);
       const child = await addDependant(person);
       const coach = await enrol(club, 'coach', { person, dependantIds: [child.id] });
       const elsewhere = await enrol(other, 'member', { person, dependantIds: [child.id] });

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addSession, enrol, signUp, startClub } from '../../support/people.js';
+import { addSession, createAccount, enrol, startClub } from '../../support/people.js';
 
 export default (server) => {
   test('whoever starts a club is its committee', async () => {
-    const club = await startClub(await signUp(server), { name: '  Tuesday Singers ', kind: 'choir' });
+    const club = await startClub(await createAccount(server), { name: '  Tuesday Singers ', kind: 'choir' });
     const [{ id, name, kind, role, status, unread, can }] = await club.founder.list('/clubs');
     assert.deepEqual(
       { id, name, kind, role, status, unread },
@@ -14,7 +14,7 @@ export default (server) => {
   });
 
   test('bad details get an error at each field, and make no club', async () => {
-    const person = await signUp(server);
+    const person = await createAccount(server);
     const bad = { name: 'x'.repeat(121), kind: 'cult', currency: 'XXQ', timeZone: 'Mars/Olympus' };
     const { status, body } = await person.send('POST', '/clubs', bad);
     assert.deepEqual([status, Object.keys(body.error.fields)], [400, Object.keys(bad)]);
@@ -22,8 +22,8 @@ export default (server) => {
   });
 
   test('the list of my clubs pages, with invitations last', async () => {
-    const person = await signUp(server);
-    const inviting = await startClub(await signUp(server), { name: 'Archers' });
+    const person = await createAccount(server);
+    const inviting = await startClub(await createAccount(server), { name: 'Archers' });
     await inviting.founder.post('/invitations', { email: person.email, role: 'member' });
     for (const name of ['Darts', 'Bowls', 'Chess']) await startClub(person, { name });
     const names = (await person.list('/clubs?limit=1')).map(({ name }) => name);
@@ -31,7 +31,7 @@ export default (server) => {
   });
 
   test("the fee is the operator's for the club's currency, and the club cannot choose another", async () => {
-    const club = await startClub(await signUp(server), { currency: 'EUR', platformFeeFlat: 7 });
+    const club = await startClub(await createAccount(server), { currency: 'EUR', platformFeeFlat: 7 });
     assert.equal(club.platformFeeFlat, 0);
     assert.equal((await club.founder.patch('/club', { currency: 'GBP' })).platformFeeFlat, 35);
     assert.equal((await club.founder.patch('/club', { platformFeeFlat: 0 })).platformFeeFlat, 35);
@@ -39,7 +39,7 @@ export default (server) => {
   });
 
   test('members see the settings that committee saves, and what is not sent stays', async () => {
-    const club = await startClub(await signUp(server));
+    const club = await startClub(await createAccount(server));
     const member = await enrol(club);
     const changes = { name: 'Marden Hall', kind: 'hall', timeZone: 'Asia/Tokyo', refundPolicy: 'None.' };
     await club.founder.patch('/club', changes);
@@ -49,7 +49,7 @@ export default (server) => {
   });
 
   test('the currency is fixed once the club has a price above zero', async () => {
-    const club = await startClub(await signUp(server));
+    const club = await startClub(await createAccount(server));
     await addSession(club, { price: 0 });
     await club.founder.patch('/club', { currency: 'EUR' });
     await addSession(club, { price: 500 });
@@ -62,7 +62,7 @@ export default (server) => {
   });
 
   test('with CLUB_STARTERS set, only those addresses may start a club', async (t) => {
-    const [listed, other] = [await signUp(server), await signUp(server)];
+    const [listed, other] = [await createAccount(server), await createAccount(server)];
     await server.restart({ env: { CLUB_STARTERS: listed.email.toUpperCase() } });
     t.after(() => server.restart());
     await assert.rejects(startClub(other), { status: 403 });

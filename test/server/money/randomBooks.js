@@ -14,7 +14,7 @@ import {
   sell,
   startPayingClub,
 } from '../../support/money.js';
-import { enrol, signUp } from '../../support/people.js';
+import { createAccount, enrol } from '../../support/people.js';
 import { assertHas, exported } from './steps.js';
 
 const sum = (rows, amountOf = ({ amount }) => amount) =>
@@ -172,7 +172,7 @@ export async function assertBooksBalance(world) {
 
 export default function randomBooks(server) {
   test("the totals equal the sum of the payments, the export's columns and the provider's charges", async () => {
-    const people = await Promise.all([signUp(server), signUp(server), signUp(server)]);
+    const people = await Promise.all([createAccount(server), createAccount(server), createAccount(server)]);
     const reached = new Set();
     const balances = fc.asyncProperty(movesOf(40), async (moves) => {
       const world = await openBooks(server, people);
