@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useConfirm } from '../../components/useConfirm';
 import { useCopy } from '../../components/useCopy';
+import { useSnackbar } from '../../components/useSnackbar';
 import { useCalendarFeed, useEndFeed, useRenewFeed } from '../../services/agenda';
 
 const RENEWING = {
@@ -38,9 +39,19 @@ function FeedOff() {
 function FeedOn({ url }) {
   const copy = useCopy();
   const confirm = useConfirm();
+  const snackbar = useSnackbar();
   const renewal = useRenewFeed();
   const ending = useEndFeed();
   const afterAsking = (question, change) => async () => (await confirm(question)) && change.mutateAsync();
+
+  async function openCalendarApp() {
+    try {
+      await openURL(url.replace(/^https?/, 'webcal'));
+    } catch {
+      // openURL rejects when no installed app handles the webcal scheme.
+      snackbar('No calendar on this device opens the address. Copy it instead.', { tone: 'bad' });
+    }
+  }
 
   return (
     <>
@@ -49,11 +60,7 @@ function FeedOn({ url }) {
         <Text selectable colour="quiet">
           {url}
         </Text>
-        <Button
-          icon="calendar-plus"
-          label="Open in my calendar"
-          onPress={() => openURL(url.replace(/^https?/, 'webcal'))}
-        />
+        <Button icon="calendar-plus" label="Open in my calendar" onPress={openCalendarApp} />
         <Button
           kind="secondary"
           icon="content-copy"
