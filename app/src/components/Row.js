@@ -116,15 +116,7 @@ const styles = StyleSheet.create({
   },
   words: { flexGrow: 1, flexShrink: 1, gap: 2, maxWidth: '100%' },
   right: { alignItems: 'flex-end', gap: space.xs, maxWidth: '100%' },
-  action: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    gap: space.xs,
-    maxWidth: '100%',
-    paddingVertical: 6,
-  },
+  action: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%', paddingVertical: 6 },
   inset: { paddingRight: space.sm },
   off: { opacity: 0.45 },
 });

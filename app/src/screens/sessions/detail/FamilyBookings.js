@@ -1,5 +1,5 @@
 import { hasStarted } from '#rules/places.js';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { layout } from '../../../components/layout';
@@ -11,7 +11,7 @@ import { useAskToCancel } from '../useAskToCancel';
 function BookingActions({ booking }) {
   const askToCancel = useAskToCancel();
   return (
-    <View style={layout.wrap}>
+    <View style={[layout.wrap, styles.actions]}>
       <PayForBooking booking={booking} />
       <Button
         small
@@ -42,3 +42,7 @@ export function FamilyBookings({ session, now }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexShrink: 1, justifyContent: 'flex-end' },
+});
