@@ -1,6 +1,7 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from '../../scripts/project.js';
+import { assertAccessibleLayout } from '../browser/support/accessibility.js';
 import { resize, test } from '../browser/support/screenFixtures.js';
 import { listScreens } from '../support/screens.js';
 import { shootContactSheet } from './contactSheet.js';
@@ -27,12 +28,7 @@ function camera(folder) {
   };
 }
 
-const screens = await listScreens();
-
-// A screen loads, fails and goes offline in the same way whichever entry led to it.
-const isFirstOfItsRoute = (screen) => screen === screens.find(({ route }) => route === screen.route);
-
-for (const screen of screens) {
+for (const screen of await listScreens()) {
   test(screen.title, async ({ show, openAs, expectInConsole, page: blankPage }) => {
     const folder = join(ROOT, '.tmp', 'screenshots', screen.title);
     rmSync(folder, { recursive: true, force: true });
@@ -41,8 +37,10 @@ for (const screen of screens) {
     const { page, person, path } = await show(screen);
     await atFullLength(page, 'ready');
     await atEachWidth(page, 'ready');
+    await assertAccessibleLayout(page);
 
-    if (!screen.route || isFirstOfItsRoute(screen)) {
+    // All entries of a route share its offline, loading and error states.
+    if (screen.isPrimary) {
       await page.context().setOffline(true);
       await atEachWidth(page, 'offline');
       await page.context().setOffline(false);
@@ -56,7 +54,7 @@ for (const screen of screens) {
     await atFullLength(page, 'large-text');
     await atEachWidth(page, 'large-text');
 
-    if (isFirstOfItsRoute(screen) && !screen.hasSteps && (await readsData(page))) {
+    if (screen.isPrimary && screen.route && !screen.hasSteps && (await readsData(page))) {
       expectInConsole(/status of 500/);
       const firstVisit = await openAs(person, null);
       const held = await holdData(firstVisit);

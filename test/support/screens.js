@@ -22,6 +22,8 @@ export async function listScreens() {
       screens.push({
         title: `${basename(file, '.js')}/${entry.name.toLowerCase().replace(/\W+/g, '-')}`,
         route: entry.route,
+        // True for the first entry of each route, and for every entry without a route.
+        isPrimary: !entry.route || !screens.some(({ route }) => route === entry.route),
         hasSteps: Boolean(entry.steps),
         prepare: (samples) => prepare(entry, samples),
       });
