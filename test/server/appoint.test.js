@@ -15,7 +15,7 @@ const appoint = async (...values) => (await runHatstand(['appoint', ...values], 
 
 test("a member is appointed by the club's name, which shows in their open app and in the club log", async (t) => {
   const club = await newClub('Côr Meibion');
-  const jo = await enrol(club, 'member', { name: 'Jo Patel' });
+  const jo = await enrol(club, 'member', { person: await signUp(server, { name: 'Jo Patel' }) });
   const socket = await openSocket(jo);
   t.after(socket.close);
 
