@@ -5,11 +5,11 @@ import { startSignIn } from '../../server/src/services/accounts/signIns.js';
 
 // All fixture accounts in a process share one password, so Argon2 runs once.
 const PASSWORD = randomUUID();
-const PASSWORD_HASH = await hashNewPassword(PASSWORD);
+const passwordHashPromise = hashNewPassword(PASSWORD);
 
 /** Inserts a verified account with one sign-in. Returns `{ user, token, refreshToken, password }`. */
 export async function insertVerifiedAccount(call, { name, email }) {
-  const user = await addAccount(call, { name, email, passwordHash: PASSWORD_HASH });
+  const user = await addAccount(call, { name, email, passwordHash: await passwordHashPromise });
   await setVerifiedAddress(call, user.id, email);
   const grant = await startSignIn(call, { ...user, verified: true }, { network: '127.0.0.1' });
   return { ...grant, password: PASSWORD };
