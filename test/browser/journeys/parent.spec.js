@@ -68,7 +68,10 @@ test('a parent joins two clubs, books a child in each, pays, meets a clash and a
 
   await test.step('books one child, and pays', async () => {
     await switchTo(page, swim);
-    for (const name of ['Stage 4 lesson', 'Book', 'Pay £5.50', 'Approve the payment']) await press(name);
+    for (const name of ['Stage 4 lesson', 'Book']) await press(name);
+    // By accessible name: Session Detail has a button with the same text until Checkout covers it.
+    await button(page, 'Pay £5.50').click();
+    await press('Approve the payment');
     await expect(main).toContainText('The booking is confirmed');
     for (const name of ['Done', 'Home']) await press(name);
     await expect(main).toContainText(/Your next bookings.*Stage 4 lesson.*Ada Marsh.*Confirmed/);
