@@ -52,12 +52,12 @@ export function prepared(name, query) {
  * For a query whose SQL depends on which filters are given: `query(db, filters)` may look at that, but not at
  * their values. Each mix has a prepared statement, and so a plan, of its own: `statement(filters)(db, values)`.
  */
-export function preparedByFilters(name, query) {
+export function preparedByFilters(name, query, prepare = prepared) {
   const statements = new Map();
   return (filters) => {
     const mix = [name, ...Object.keys(filters).filter((filter) => filters[filter])].join('_');
     if (!statements.has(mix)) {
-      const statement = prepared(mix, (db) => query(db, filters));
+      const statement = prepare(mix, (db) => query(db, filters));
       statements.set(mix, statement);
     }
     return statements.get(mix);

@@ -1,9 +1,9 @@
 import { and, desc, eq, gt, isNull, lt, lte, or, sql } from 'drizzle-orm';
-import { prepared } from '../db/prepared.js';
 import { messages } from '../db/schema/chat.js';
 import { clubMembers } from '../db/schema/members.js';
 import { people } from '../db/schema/people.js';
 import { isShownTo } from './following.js';
+import { prepareJsonQuery, toJsonFields } from './json.js';
 
 const given = sql.placeholder;
 const PAST_THE_END = 2 ** 31 - 1;
@@ -18,21 +18,21 @@ const stored = { id, threadId, position, revision, authorId, clientId, body, sen
 
 const messagesWhere = (db, ...conditions) =>
   db
-    .select({ ...stored, authorName, authorRole })
+    .select(toJsonFields({ ...stored, authorName, authorRole }))
     .from(messages)
     .where(and(...conditions));
 
 const inThread = eq(threadId, given('threadId'));
 const isShown = isShownTo(given('userId'));
 
-const byId = prepared('message', (db) =>
+const byId = prepareJsonQuery('message', (db) =>
   messagesWhere(db, eq(id, given('id')), eq(messages.clubId, given('clubId'))),
 );
 
 export const findMessage = async ({ db, clubId }, messageId) =>
   (await byId(db, { id: messageId, clubId }))[0];
 
-const byClientId = prepared('message_by_client_id', (db) =>
+const byClientId = prepareJsonQuery('message_by_client_id', (db) =>
   messagesWhere(db, inThread, eq(authorId, given('userId')), eq(clientId, given('clientId'))),
 );
 
@@ -47,7 +47,7 @@ async function readPage({ db, user }, statement, key, { limit, ...where }) {
 }
 
 const newestFirst = (name, condition) =>
-  prepared(name, (db) =>
+  prepareJsonQuery(name, (db) =>
     messagesWhere(db, inThread, lt(position, given('after')), condition)
       .orderBy(desc(position))
       .limit(given('limit')),
@@ -62,7 +62,7 @@ export const pageOfMessages = (call, thread, { after = PAST_THE_END, limit }) =>
 export const pageOfAnnouncements = (call, { after = PAST_THE_END, limit }) =>
   readPage(call, standing, 'position', { threadId: call.clubId, after, limit });
 
-const changed = prepared('changed_messages', (db) =>
+const changed = prepareJsonQuery('changed_messages', (db) =>
   messagesWhere(db, inThread, gt(revision, given('after')), isShown)
     .orderBy(revision)
     .limit(given('limit')),
@@ -72,7 +72,7 @@ export const pageOfChanges = (call, thread, { after = 0, limit }) =>
   readPage(call, changed, 'revision', { threadId: thread.id, after, limit });
 
 const inSpan = (column) => and(inThread, gt(column, given('from')), lte(column, given('to')));
-const spanned = prepared('messages_in_span', (db) =>
+const spanned = prepareJsonQuery('messages_in_span', (db) =>
   messagesWhere(db, or(inSpan(position), inSpan(revision))),
 );
 

@@ -1,10 +1,10 @@
 import { and, eq, getTableColumns, gt, gte, lt, lte, sql } from 'drizzle-orm';
-import { named, prepared, preparedByFilters } from '../db/prepared.js';
+import { prepared, preparedByFilters } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
 import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
 import { inFamily } from './family.js';
-import { aggregateToJson, isoText } from './json.js';
+import { prepareJsonQuery, toJsonFields } from './json.js';
 import { familyMarks } from './marks.js';
 import { ANY_PAGE_ROWS, PAGE_ROWS, pagedBy } from './paging.js';
 import { earliestStart, firstOfFamily, isLive, isOnSession, placesLeft } from './places.js';
@@ -71,14 +71,11 @@ function buildListQuery(db, filters) {
   const fields = {
     ...listed,
     ...marks,
-    startsAt: isoText(sessions.startsAt),
-    endsAt: isoText(sessions.endsAt),
-    updatedAt: isoText(sessions.updatedAt),
     placesLeft: places.placesLeft,
     familyStatus: places.familyStatus,
   };
   return db
-    .select(named(fields))
+    .select(toJsonFields(fields))
     .from(sessions)
     .crossJoinLateral(places)
     .where(and(eq(sessions.clubId, CLUB), filters.mine ? bookedByFamily(filters) : fitting(KEYS, filters)))
@@ -86,15 +83,13 @@ function buildListQuery(db, filters) {
     .limit(ANY_PAGE_ROWS);
 }
 
-const getListStatement = preparedByFilters('sessions', (db, filters) =>
-  aggregateToJson(buildListQuery(db, filters)),
-);
+const getListStatement = preparedByFilters('sessions', buildListQuery, prepareJsonQuery);
 
 export async function listSessions({ db, clubId, user, now }, { limit, ...filters }) {
   const { past, category, after } = filters;
   const paging = past ? latestFirst : soonestFirst;
   const values = { clubId, userId: user.id, now, category, limit, ...paging.keysIn(after) };
-  const [{ rows }] = await getListStatement(filters)(db, values);
+  const rows = await getListStatement(filters)(db, values);
   return paging.page(rows, limit);
 }
 

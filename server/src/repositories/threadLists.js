@@ -1,49 +1,45 @@
 // Threads as one person sees them.
 import { and, desc, eq, gt, gte, isNotNull, isNull, ne, sql } from 'drizzle-orm';
-import { prepared, preparedByFilters } from '../db/prepared.js';
+import { preparedByFilters } from '../db/prepared.js';
 import { messages, readers, threads } from '../db/schema/chat.js';
 import { sessions } from '../db/schema/sessions.js';
 import { isBehind, isFollowedBy, isShownTo, unreadBy } from './following.js';
+import { prepareJsonQuery, toJsonFields } from './json.js';
 import { authorName } from './messages.js';
 import { ANY_PAGE_ROWS, pagedBy } from './paging.js';
 import { earliestStart } from './places.js';
-import { isThisOne, threadsWith } from './threads.js';
+import { isThisOne, selectThreads, THREAD_FIELDS } from './threads.js';
 
 const PREVIEW_CHARACTERS = 140;
 
 function threadsSeenBy(db, userId) {
+  const previewFields = toJsonFields({
+    authorId: messages.authorId,
+    authorName,
+    body: sql`left(${messages.body}, ${PREVIEW_CHARACTERS})`,
+    sentAt: messages.sentAt,
+    deletedAt: messages.deletedAt,
+  });
   const latest = db
-    .select({
-      authorId: messages.authorId,
-      authorName: authorName.as('author_name'),
-      body: sql`left(${messages.body}, ${PREVIEW_CHARACTERS})`.as('preview'),
-      sentAt: messages.sentAt,
-      deletedAt: messages.deletedAt,
-    })
+    .select(previewFields)
     .from(messages)
     .where(and(eq(messages.threadId, threads.id), isShownTo(userId)))
     .orderBy(desc(messages.position))
-    .limit(sql`1`)
-    .as('latest');
+    .limit(sql`1`);
 
-  return threadsWith(db, {
+  const fields = toJsonFields({
+    ...THREAD_FIELDS,
     following: isFollowedBy(userId),
     muted: sql`${readers.muted} is true`,
     readTo: sql`coalesce(${readers.readTo}, ${threads.counter})`,
     unread: sql`(select count(*) from (${unreadBy(userId)}) unread)`,
-    latest: {
-      sentAt: latest.sentAt,
-      authorId: latest.authorId,
-      authorName: latest.authorName,
-      body: latest.body,
-      deletedAt: latest.deletedAt,
-    },
-  })
-    .leftJoin(readers, and(eq(readers.threadId, threads.id), eq(readers.userId, userId)))
-    .leftJoinLateral(latest, sql`true`);
+    latest: sql`(select to_json(latest) from ${latest} latest)`,
+  });
+  const isOwnReader = and(eq(readers.threadId, threads.id), eq(readers.userId, userId));
+  return selectThreads(db, fields).leftJoin(readers, isOwnReader);
 }
 
-const oneInFull = prepared('thread_in_full', (db) =>
+const oneInFull = prepareJsonQuery('thread_in_full', (db) =>
   threadsSeenBy(db, sql.placeholder('userId')).where(isThisOne),
 );
 
@@ -53,7 +49,7 @@ export const findThreadInFull = async ({ db, clubId, user }, id) =>
 
 const byLatest = pagedBy({ lastMessageAt: threads.lastMessageAt, id: threads.id }, { descending: true });
 
-const conversations = preparedByFilters('conversations', (db, { unread, after }) => {
+function buildConversationsQuery(db, { unread, after }) {
   const [clubId, userId] = [sql.placeholder('clubId'), sql.placeholder('userId')];
   const hasUnread = and(isBehind, sql`exists (${unreadBy(userId)})`);
   return threadsSeenBy(db, userId)
@@ -68,7 +64,9 @@ const conversations = preparedByFilters('conversations', (db, { unread, after })
     )
     .orderBy(...byLatest.order)
     .limit(ANY_PAGE_ROWS);
-});
+}
+
+const conversations = preparedByFilters('conversations', buildConversationsQuery, prepareJsonQuery);
 
 const listConversations = ({ db, clubId, user }, { unread, after, limit }) =>
   conversations({ unread, after })(db, { clubId, userId: user.id, limit, ...byLatest.keysIn(after) });
@@ -87,7 +85,7 @@ async function listPinnedAndWritten(call, query) {
 
 const soonestFirst = pagedBy({ startsAt: sessions.startsAt, id: sessions.id });
 
-const quietThreads = preparedByFilters('quiet_threads', (db, { after }) => {
+function buildQuietThreadsQuery(db, { after }) {
   const [clubId, userId, now] = ['clubId', 'userId', 'now'].map(sql.placeholder);
   return threadsSeenBy(db, userId)
     .where(
@@ -102,7 +100,9 @@ const quietThreads = preparedByFilters('quiet_threads', (db, { after }) => {
     )
     .orderBy(...soonestFirst.order)
     .limit(ANY_PAGE_ROWS);
-});
+}
+
+const quietThreads = preparedByFilters('quiet_threads', buildQuietThreadsQuery, prepareJsonQuery);
 
 const listQuiet = ({ db, clubId, user, now }, after, limit) =>
   quietThreads({ after })(db, { clubId, userId: user.id, now, limit, ...soonestFirst.keysIn(after) });

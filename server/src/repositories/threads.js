@@ -18,26 +18,24 @@ export const isThisOne = and(
   eq(threads.clubId, sql.placeholder('clubId')),
 );
 
-export const threadsWith = (db, fields) =>
-  db
-    .select({
-      id: threads.id,
-      clubId: threads.clubId,
-      kind: sql`coalesce(${sessions.kind}, 'announcements')`,
-      subjectId: threads.subjectId,
-      counter: threads.counter,
-      lastMessageAt: threads.lastMessageAt,
-      title: threadTitle,
-      startsAt: sessions.startsAt,
-      venue: sessions.venue,
-      sessionStatus: sessions.status,
-      coachId: sessions.coachId,
-      ...fields,
-    })
-    .from(threads)
-    .leftJoin(sessions, eq(sessions.id, threads.id));
+export const THREAD_FIELDS = {
+  id: threads.id,
+  clubId: threads.clubId,
+  kind: sql`coalesce(${sessions.kind}, 'announcements')`,
+  subjectId: threads.subjectId,
+  counter: threads.counter,
+  lastMessageAt: threads.lastMessageAt,
+  title: threadTitle,
+  startsAt: sessions.startsAt,
+  venue: sessions.venue,
+  sessionStatus: sessions.status,
+  coachId: sessions.coachId,
+};
 
-const one = prepared('thread', (db) => threadsWith(db).where(isThisOne));
+export const selectThreads = (db, fields) =>
+  db.select(fields).from(threads).leftJoin(sessions, eq(sessions.id, threads.id));
+
+const one = prepared('thread', (db) => selectThreads(db, THREAD_FIELDS).where(isThisOne));
 
 export const findThread = async ({ db, clubId }, id) => (await one(db, { id, clubId }))[0];
 

@@ -5,20 +5,20 @@ import { advanceReader, saveReader } from '../repositories/readers.js';
 import { findThreadInFull, pageOfThreads } from '../repositories/threadLists.js';
 import { tellUsers } from './live.js';
 
-const described = (call, thread) => ({
-  ...thread,
-  latest: thread.latest?.sentAt ? thread.latest : null,
-  can: allowedActions(call, 'thread', thread),
-});
+function addActions(call, thread) {
+  thread.can = allowedActions(call, 'thread', thread);
+}
 
 export async function browseThreads(call, query) {
-  const { items, next } = await pageOfThreads(call, query);
-  return { items: items.map((thread) => described(call, thread)), next };
+  const page = await pageOfThreads(call, query);
+  for (const thread of page.items) addActions(call, thread);
+  return page;
 }
 
 export async function describeThread(call, id) {
   const thread = await findThreadInFull(call, id);
-  return thread && described(call, thread);
+  if (thread) addActions(call, thread);
+  return thread;
 }
 
 const tellOwnDevices = (call, ...what) =>
