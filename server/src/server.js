@@ -36,7 +36,7 @@ async function start({ settings: given, clock, log }, onStop) {
   const hub = createHub();
   onStop(await startRelays(database, { system, hub, sweeps }));
 
-  listener.serve(createApp(system, declarations));
+  listener.serve(createApp(system, declarations, listener.trackHandler));
   // Calls under way finish while everything that they need is still open.
   onStop(listener.close);
   onStop(acceptSockets(listener.server, { system, hub, declarations }));

@@ -55,7 +55,7 @@ function trustProxy(app, proxies) {
 // Express takes the first route that fits, so /payments/export has to come before /payments/:id.
 const variableParts = ({ route }) => route.split(':').length;
 
-export function createApp(system, declarations) {
+export function createApp(system, declarations, trackHandler) {
   const { settings, log } = system;
   const app = express().disable('x-powered-by');
   trustProxy(app, settings.trustProxy);
@@ -64,7 +64,8 @@ export function createApp(system, declarations) {
   const routes = declarations.filter(({ route }) => route);
   for (const declaration of routes.sort((a, b) => variableParts(a) - variableParts(b))) {
     const [method, path] = declaration.route.split(' ');
-    app[method.toLowerCase()](path, ...bodyReaders(declaration), handlerFor(system, declaration));
+    const handler = trackHandler(handlerFor(system, declaration));
+    app[method.toLowerCase()](path, ...bodyReaders(declaration), handler);
   }
   serveWebApp(app, settings);
 

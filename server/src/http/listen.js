@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 import { isIPv6 } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { OperatorError } from '../db/errors.js';
 
 // Longer than a proxy's usual 60 s, so that the proxy is the one to close an idle connection.
@@ -24,6 +25,8 @@ export async function listen({ host, port }) {
     throw new OperatorError(`Cannot listen on ${host} port ${port}: ${reason}. Check HOST and PORT.`);
   });
 
+  const pendingHandlers = new Set();
+
   return {
     server,
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`,
@@ -36,13 +39,20 @@ export async function listen({ host, port }) {
       server.off('request', stillStarting).on('request', app);
     },
 
+    /** Wraps an async route handler so that `close` waits for it, even if its client has disconnected. */
+    trackHandler: (handler) => (request, response) => {
+      const pending = handler(request, response).finally(() => pendingHandlers.delete(pending));
+      pendingHandlers.add(pending);
+      return pending;
+    },
+
     async close() {
       if (!server.listening) return;
       const closeIdle = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS);
-      const giveUp = setTimeout(() => server.closeAllConnections(), FINISH_WITHIN_MS);
+      const timeout = sleep(FINISH_WITHIN_MS, null, { ref: false }).then(() => server.closeAllConnections());
       await once(server.close(), 'close');
       clearInterval(closeIdle);
-      clearTimeout(giveUp);
+      await Promise.race([Promise.allSettled(pendingHandlers), timeout]);
     },
   };
 }

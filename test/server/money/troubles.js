@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { book } from '../../support/bookings.js';
 import { eventually } from '../../support/eventually.js';
-import { addPlan, bookAndPay, pay, readPayment, refund } from '../../support/money.js';
+import { addPlan, bookAndPay, pay, purchaseOf, readPayment, refund } from '../../support/money.js';
 import { startServerProcess } from '../../support/serverProcess.js';
 import { assertHas, scene, statusOf } from './steps.js';
 
@@ -78,6 +78,33 @@ export default function troubles(server) {
     assert.equal((await paying).status, 'pending');
     assert.equal((await readPayment(member, await paying)).status, 'paid');
     assert.deepEqual([await statusOf(member, booking), cards.chargesOf(club).length], ['confirmed', 1]);
+  });
+
+  test('shutdown waits for a payment request whose client has disconnected', async () => {
+    await server.restart({ env: { PAYMENT_WAIT_SECONDS: '1' } });
+    const { club, member } = await scene(server, { cards: 'silent' });
+    const abortController = new AbortController();
+    const request = fetch(`${server.url}/payments`, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${member.token}`,
+        'X-Club-Id': club.id,
+        'Content-Type': 'application/json',
+      },
+      body: JSON.stringify({ ...purchaseOf(await addPlan(club), member), method: 'card' }),
+      signal: abortController.signal,
+    });
+    const requestSettled = Promise.allSettled([request]);
+    await untilCharged(club, { status: 'paid' });
+    abortController.abort();
+    await requestSettled;
+    cards.behave(club, 'down');
+
+    await server.restart();
+
+    assert.deepEqual(await server.sql`select status from payments where club_id = ${club.id}`, [
+      { status: 'pending' },
+    ]);
   });
 
   test('with neither an adapter nor instructions, nothing pretends to be paid', async () => {
