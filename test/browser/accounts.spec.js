@@ -1,6 +1,7 @@
 import { json } from 'node:stream/consumers';
 import { addDependant, enrol, newAddress, signInAgain, signUp, startClub } from '../support/people.js';
 import { expect, test } from './fixtures.js';
+import { switcher } from './support/frame.js';
 import { handsOn } from './support/hands.js';
 
 const NEW_PASSWORD = 'kettle badger lantern';
@@ -145,6 +146,7 @@ test('deleting an account takes the password, a confirmation and a successor on 
     await press('Delete for good');
   }
 
+  await expect(switcher(page)).toBeVisible();
   await press('Profile');
   await press('Delete account');
   await see('What goes');
