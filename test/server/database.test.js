@@ -4,7 +4,8 @@ import { sql } from 'drizzle-orm';
 import { openDatabase } from '../../server/src/db/database.js';
 import { redactedError, violates } from '../../server/src/db/errors.js';
 import { migrate, readMigrations, schemaVersion } from '../../server/src/db/migrate.js';
-import { prepared } from '../../server/src/db/prepared.js';
+import { named, prepared } from '../../server/src/db/prepared.js';
+import { prepareJsonQuery } from '../../server/src/repositories/json.js';
 import { arrivals } from '../support/arrivals.js';
 import { databaseOptions, freshDatabase, runSql } from '../support/database.js';
 
@@ -54,6 +55,36 @@ test('a handle dies with its transaction, however that ends', async () => {
     });
   }
   assert.equal(await hasNote('late'), false);
+});
+
+test('a JSON query returns each timestamp as ISO text with milliseconds', async () => {
+  const timestamps = [
+    '2027-01-07T18:00:00.000Z',
+    '2027-06-07T18:00:00.500Z',
+    '2027-01-07T18:00:00.007Z',
+    null,
+  ];
+  const selectTimestamps = prepareJsonQuery('timestamps', (db) =>
+    db
+      .select(named({ sentAt: sql`value` }))
+      .from(sql`unnest(${sql.placeholder('timestamps')}::timestamptz[]) value`),
+  );
+
+  const rows = await database.transaction((db) => selectTimestamps(db, { timestamps }));
+
+  assert.deepEqual(
+    rows,
+    timestamps.map((sentAt) => ({ sentAt })),
+  );
+});
+
+test('a JSON query does not rewrite text that resembles a timestamp', async () => {
+  const body = '2027-01-07T18:00:00+00:00';
+  const selectBody = prepareJsonQuery('body', (db) =>
+    db.select(named({ body: sql`value` })).from(sql`cast(${sql.placeholder('body')} as text) value`),
+  );
+
+  assert.deepEqual(await database.transaction((db) => selectBody(db, { body })), [{ body }]);
 });
 
 test('a prepared statement is parsed once on a connection, however often it runs', async () => {

@@ -1,9 +1,10 @@
 import { and, desc, eq, gt, isNull, lt, lte, or, sql } from 'drizzle-orm';
+import { named } from '../db/prepared.js';
 import { messages } from '../db/schema/chat.js';
 import { clubMembers } from '../db/schema/members.js';
 import { people } from '../db/schema/people.js';
 import { isShownTo } from './following.js';
-import { prepareJsonQuery, toJsonFields } from './json.js';
+import { prepareJsonQuery } from './json.js';
 
 const given = sql.placeholder;
 const PAST_THE_END = 2 ** 31 - 1;
@@ -18,7 +19,7 @@ const stored = { id, threadId, position, revision, authorId, clientId, body, sen
 
 const messagesWhere = (db, ...conditions) =>
   db
-    .select(toJsonFields({ ...stored, authorName, authorRole }))
+    .select(named({ ...stored, authorName, authorRole }))
     .from(messages)
     .where(and(...conditions));
 

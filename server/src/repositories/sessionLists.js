@@ -1,10 +1,10 @@
 import { and, eq, getTableColumns, gt, gte, lt, lte, sql } from 'drizzle-orm';
-import { prepared, preparedByFilters } from '../db/prepared.js';
+import { named, prepared, preparedByFilters } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
 import { people } from '../db/schema/people.js';
 import { sessions } from '../db/schema/sessions.js';
 import { inFamily } from './family.js';
-import { prepareJsonQuery, toJsonFields } from './json.js';
+import { prepareJsonQuery } from './json.js';
 import { familyMarks } from './marks.js';
 import { ANY_PAGE_ROWS, PAGE_ROWS, pagedBy } from './paging.js';
 import { earliestStart, firstOfFamily, isLive, isOnSession, placesLeft } from './places.js';
@@ -75,7 +75,7 @@ function buildListQuery(db, filters) {
     familyStatus: places.familyStatus,
   };
   return db
-    .select(toJsonFields(fields))
+    .select(named(fields))
     .from(sessions)
     .crossJoinLateral(places)
     .where(and(eq(sessions.clubId, CLUB), filters.mine ? bookedByFamily(filters) : fitting(KEYS, filters)))

@@ -1,10 +1,10 @@
 // Threads as one person sees them.
 import { and, desc, eq, gt, gte, isNotNull, isNull, ne, sql } from 'drizzle-orm';
-import { preparedByFilters } from '../db/prepared.js';
+import { named, preparedByFilters } from '../db/prepared.js';
 import { messages, readers, threads } from '../db/schema/chat.js';
 import { sessions } from '../db/schema/sessions.js';
 import { isBehind, isFollowedBy, isShownTo, unreadBy } from './following.js';
-import { prepareJsonQuery, toJsonFields } from './json.js';
+import { isoText, prepareJsonQuery } from './json.js';
 import { authorName } from './messages.js';
 import { ANY_PAGE_ROWS, pagedBy } from './paging.js';
 import { earliestStart } from './places.js';
@@ -13,12 +13,12 @@ import { isThisOne, selectThreads, THREAD_FIELDS } from './threads.js';
 const PREVIEW_CHARACTERS = 140;
 
 function threadsSeenBy(db, userId) {
-  const previewFields = toJsonFields({
+  const previewFields = named({
     authorId: messages.authorId,
     authorName,
     body: sql`left(${messages.body}, ${PREVIEW_CHARACTERS})`,
-    sentAt: messages.sentAt,
-    deletedAt: messages.deletedAt,
+    sentAt: isoText(messages.sentAt),
+    deletedAt: isoText(messages.deletedAt),
   });
   const latest = db
     .select(previewFields)
@@ -27,7 +27,7 @@ function threadsSeenBy(db, userId) {
     .orderBy(desc(messages.position))
     .limit(sql`1`);
 
-  const fields = toJsonFields({
+  const fields = named({
     ...THREAD_FIELDS,
     following: isFollowedBy(userId),
     muted: sql`${readers.muted} is true`,
