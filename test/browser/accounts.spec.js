@@ -1,6 +1,6 @@
 import { json } from 'node:stream/consumers';
 import { addDependant, enrol, newAddress, signInAgain, signUp, startClub } from '../support/people.js';
-import { expect, test } from './fixtures.js';
+import { expect, test, REVOKED_ACCESS } from './fixtures.js';
 import { switcher } from './support/frame.js';
 import { handsOn } from './support/hands.js';
 
@@ -65,7 +65,9 @@ test('someone who has verified on another device moves on', async ({ server, ope
 test('Profile changes the name, address and password, and the new ones sign in', async ({
   server,
   openAs,
+  expectInConsole,
 }) => {
+  expectInConsole(REVOKED_ACCESS);
   const person = await signUp(server);
   const { page, press, type, see } = using(await openAs(person, '/account/profile'));
   const email = newAddress();
@@ -96,7 +98,12 @@ test('Profile changes the name, address and password, and the new ones sign in',
   await see(NO_CLUB);
 });
 
-test('a device that is signed out from another returns to Welcome by itself', async ({ server, openAs }) => {
+test('a device that is signed out from another returns to Welcome by itself', async ({
+  server,
+  openAs,
+  expectInConsole,
+}) => {
+  expectInConsole(REVOKED_ACCESS);
   const club = await startClub(await signUp(server));
   const there = using(await openAs(club.founder));
   await there.see(club.name);

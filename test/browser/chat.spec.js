@@ -1,7 +1,7 @@
 import { conversation, listenTo, messagesIn, numbered, say, threadPath, unsay } from '../support/chat.js';
 import { addSession } from '../support/people.js';
 import { removeFrom } from '../support/twoClubs.js';
-import { expect, test } from './fixtures.js';
+import { expect, test, REVOKED_ACCESS } from './fixtures.js';
 import { button, shown, signInOnWelcome, signOut, storedText, tab } from './support/frame.js';
 import { handsOn } from './support/hands.js';
 import { inThread, messageBox, send } from './support/thread.js';
@@ -176,7 +176,9 @@ test('Enter sends, a web address opens in a new tab, and markup stays text', asy
 test("S6: a draft waits in its own thread, and is gone for the device's next person", async ({
   server,
   openAs,
+  expectInConsole,
 }) => {
+  expectInConsole(REVOKED_ACCESS);
   const { club, session, ann, ben } = await conversation(server);
   const page = await openAs(ann, threadPath(club, session));
   await messageBox(page).fill('Half a thought');

@@ -1,6 +1,6 @@
 import jsQR from 'jsqr';
 import { enrol, memberRow, signUp, startClub } from '../support/people.js';
-import { expect, test } from './fixtures.js';
+import { expect, test, REVOKED_ACCESS } from './fixtures.js';
 import { handsOn } from './support/hands.js';
 
 /** What a camera would read from a picture of the page's QR code. */
@@ -109,6 +109,7 @@ test('the last committee member is told why they cannot step down, hands over, a
   const page = await openAs(club.founder, `/c/${club.id}/people/${(await memberRow(club, club.founder)).id}`);
   const { press } = handsOn(page);
   expectInConsole(/status of 409/);
+  expectInConsole(REVOKED_ACCESS);
   await press('Member');
   await press('Change role');
   await expect(page.getByText('Put someone else on the committee first')).toBeVisible();

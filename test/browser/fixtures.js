@@ -5,12 +5,17 @@ import { signIn } from './support/frame.js';
 
 export { expect };
 
+/** For `expectInConsole`: a background request that is in flight during a sign-out, demotion or removal fails. */
+export const REVOKED_ACCESS = /status of 40[13]/;
+
 const ALWAYS_EXPECTED = [
   // A test's own doing: it cut the network, or left service workers off.
   /net::ERR_INTERNET_DISCONNECTED/,
   /registration blocked by Playwright/,
   // How a page learns that nobody is signed in.
   /status of 401 .*\/auth\/refresh\)$/,
+  // A refetch of an invitation that is in flight while the invitation is accepted.
+  /status of 404 .*\/invitation\)$/,
 ];
 
 function listenTo(context, complaints) {

@@ -1,5 +1,5 @@
 import { newAddress } from '../support/people.js';
-import { expect, test } from './fixtures.js';
+import { expect, test, REVOKED_ACCESS } from './fixtures.js';
 import { register } from './support/newcomer.js';
 
 const CLUB = 'Marden Bell Ringers';
@@ -11,7 +11,9 @@ test('through screens alone, a club is started, and someone is invited, joins, i
   server,
   page,
   openAs,
+  expectInConsole,
 }) => {
+  expectInConsole(REVOKED_ACCESS);
   await page.goto('/');
   const pat = await register(server, page, 'Pat Lee', newAddress());
   await pat.press('Start a club');

@@ -1,6 +1,6 @@
 import { addSession } from '../support/people.js';
 import { inTwoClubs, removeFrom, setRole } from '../support/twoClubs.js';
-import { expect, test } from './fixtures.js';
+import { expect, test, REVOKED_ACCESS } from './fixtures.js';
 import {
   button,
   pickerRow,
@@ -158,6 +158,8 @@ test('a 403 says so, changes nothing and signs nobody out', async ({ server, ope
   await silenceSocket(page);
   await page.goto(`/c/${football.id}/settings`);
   await page.getByLabel('Refund policy').fill('No refunds');
+  // A background request would detect the change before Save does.
+  await page.waitForLoadState('networkidle');
   await setRole(football, person, 'member');
 
   await button(page, 'Save').click();
@@ -184,7 +186,12 @@ test('the socket renews an expired token without reconnecting, and still brings 
   await expect(shown(page, 'Evensong')).toBeVisible();
 });
 
-test('a change made while the socket was down shows once it has reconnected', async ({ server, openAs }) => {
+test('a change made while the socket was down shows once it has reconnected', async ({
+  server,
+  openAs,
+  expectInConsole,
+}) => {
+  expectInConsole(REVOKED_ACCESS);
   const { person, choir } = await inTwoClubs(server);
   const page = await openAs(person, null);
   let down = true;

@@ -1,7 +1,7 @@
 import { editSession } from '../support/bookings.js';
 import { memberRow, signInAgain } from '../support/people.js';
 import { markAll, marksOn, readLines, setUpRegister } from '../support/registers.js';
-import { test as base, expect } from './fixtures.js';
+import { test as base, expect, REVOKED_ACCESS } from './fixtures.js';
 import {
   button,
   pickerRow,
@@ -96,7 +96,11 @@ test('S6 marks survive an expired sign-in, unseen by the next person, and go out
   expect(await readLines(committee, session)).toMatchObject(Array(3).fill({ takenBy: coach.id }));
 });
 
-test('S6 signing out warns of unsent marks, and then leaves none on the device', async ({ savedOffline }) => {
+test('S6 signing out warns of unsent marks, and then leaves none on the device', async ({
+  savedOffline,
+  expectInConsole,
+}) => {
+  expectInConsole(REVOKED_ACCESS);
   const { page, tap } = savedOffline;
   await tap('Back');
   await signOut(page);

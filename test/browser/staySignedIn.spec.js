@@ -1,6 +1,6 @@
 import { addSession, signUp, startClub } from '../support/people.js';
 import { inTwoClubs } from '../support/twoClubs.js';
-import { expect, test } from './fixtures.js';
+import { expect, test, REVOKED_ACCESS } from './fixtures.js';
 import {
   button,
   holdCalls,
@@ -151,7 +151,9 @@ test('an expired sign-in returns to Welcome and keeps the active club', async ({
 test("S6 after a sign-out, nothing of that person's is stored or reaches the next", async ({
   server,
   openAs,
+  expectInConsole,
 }) => {
+  expectInConsole(REVOKED_ACCESS);
   const { person, football } = await inTwoClubs(server);
   const hall = await startClub(await signUp(server), { name: 'Marden Hall' });
   const page = await openAs(person, `/c/${football.id}`);
@@ -170,7 +172,12 @@ test("S6 after a sign-out, nothing of that person's is stored or reaches the nex
   expect([await sawClub(), await sawSession()]).toEqual([false, false]);
 });
 
-test("S6 other tabs follow a sign-out, and the next person's sign-in", async ({ server, openAs }) => {
+test("S6 other tabs follow a sign-out, and the next person's sign-in", async ({
+  server,
+  openAs,
+  expectInConsole,
+}) => {
+  expectInConsole(REVOKED_ACCESS);
   const { person, football, choir } = await inTwoClubs(server);
   const hall = await startClub(await signUp(server), { name: 'Marden Hall' });
   const page = await openAs(person, `/c/${choir.id}`);
@@ -196,6 +203,8 @@ test("S6 a tab that missed the change of person never sends one person's form as
   await silenceSocket(page);
   await page.goto(`/c/${football.id}/settings`);
   await page.getByLabel('Refund policy').fill('Half a thought');
+  // A background request would detect the change before Save does.
+  await page.waitForLoadState('networkidle');
   const { email, password } = football.founder;
   await page.request.post('/auth/login', { data: { email, password, cookie: true } });
   passTime({ minutes: 16 });
