@@ -9,7 +9,11 @@ import { SERVER_URL } from './serverAddress';
 NetInfo.configure({
   reachabilityUrl: `${SERVER_URL}/health`,
   reachabilityMethod: 'GET',
-  reachabilityTest: async (response) => response.ok,
+  async reachabilityTest(response) {
+    // A browser keeps the request open until its body has been read.
+    await response.text();
+    return response.ok;
+  },
   useNativeReachability: false,
 });
 onBrowserNetworkChange(() => NetInfo.refresh());
