@@ -10,6 +10,8 @@ test('a stored list that cannot be drawn gives the error screen, and Restart rec
   const club = await startClub(await signUp(server));
   const session = await addSession(club);
   const page = await openAs(club.founder, `/c/${club.id}/sessions`);
+  // Home's list has the same title, and may be stored before this screen's list has loaded.
+  await page.waitForLoadState('networkidle');
   const storedKey = (title) => Object.keys(localStorage).find((key) => localStorage[key].includes(title));
   const key = await (await page.waitForFunction(storedKey, session.title)).jsonValue();
 
