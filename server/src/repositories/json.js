@@ -5,6 +5,9 @@ import { parseJsonTimestamp } from '../db/values.js';
 /** A moment as the driver would give it. Left alone, JSON from the database ends it with +00:00. */
 export const isoText = (moment) => sql`to_char(${moment}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
+/** Returns the single row of `query` as a JSON object, or null. `query` selects timestamps through `isoText`. */
+export const toJsonObject = (query) => sql`(select to_json(nested) from ${query} nested)`;
+
 // Faster than `isoText`, above all on the embedded database.
 function normaliseTimestamps(rows) {
   const timestampKeys = Object.keys(rows[0] ?? {}).filter((key) => key.endsWith('At'));

@@ -1,10 +1,11 @@
 import { and, count, desc, eq, inArray, isNotNull, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
-import { given, prepared } from '../db/prepared.js';
+import { given, named, prepared } from '../db/prepared.js';
 import { clubs } from '../db/schema/clubs.js';
 import { devicePreferences, pushTokens } from '../db/schema/devices.js';
 import { outbox } from '../db/schema/outbox.js';
 import { users } from '../db/schema/people.js';
 import { switchColumns } from './devices.js';
+import { prepareJsonQuery, toJsonObject } from './json.js';
 
 const NOW = given('now', 'timestamptz');
 
@@ -116,30 +117,38 @@ const governingDevice = and(
   ),
 );
 
-const readClaimed = prepared('read_claimed', (db) =>
-  db
-    .select({
-      id: outbox.id,
-      kind: outbox.kind,
-      data: outbox.data,
-      userId: outbox.userId,
-      queuedAt: outbox.queuedAt,
-      tries: outbox.tries,
-      failure: outbox.failure,
-      address,
-      token: pushTokens.token,
-      platform: devicePreferences.platform,
-      switches: switchColumns,
-      club: { id: clubs.id, name: clubs.name, timeZone: clubs.timeZone, currency: clubs.currency },
-    })
+const CLUB_FIELDS = { id: clubs.id, name: clubs.name, timeZone: clubs.timeZone, currency: clubs.currency };
+
+const readClaimed = prepareJsonQuery('read_claimed', (db) => {
+  const fields = named({
+    id: outbox.id,
+    kind: outbox.kind,
+    data: outbox.data,
+    userId: outbox.userId,
+    queuedAt: outbox.queuedAt,
+    tries: outbox.tries,
+    failure: outbox.failure,
+    address,
+    token: pushTokens.token,
+    platform: devicePreferences.platform,
+    switches: toJsonObject(
+      db
+        .select(named(switchColumns))
+        .from(devicePreferences)
+        .where(governingDevice)
+        .limit(sql`1`),
+    ),
+    club: toJsonObject(db.select(named(CLUB_FIELDS)).from(clubs).where(eq(clubs.id, outbox.fromClubId))),
+  });
+  return db
+    .select(fields)
     .from(outbox)
     .leftJoin(users, eq(users.id, outbox.userId))
-    .leftJoin(clubs, eq(clubs.id, outbox.fromClubId))
     .leftJoin(pushTokens, eq(pushTokens.id, outbox.pushTokenId))
-    .leftJoin(devicePreferences, governingDevice)
+    .leftJoin(devicePreferences, eq(devicePreferences.id, pushTokens.preferenceId))
     .where(sql`${outbox.id} = any(${given('ids', 'uuid[]')})`)
-    .orderBy(outbox.queuedAt),
-);
+    .orderBy(outbox.queuedAt);
+});
 
 /** Takes a lane's oldest due rows. No other process is given them before `until`. */
 export async function claimDue({ db, now }, { lane, most, until }) {

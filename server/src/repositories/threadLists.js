@@ -4,7 +4,7 @@ import { named, preparedByFilters } from '../db/prepared.js';
 import { messages, readers, threads } from '../db/schema/chat.js';
 import { sessions } from '../db/schema/sessions.js';
 import { isBehind, isFollowedBy, isShownTo, unreadBy } from './following.js';
-import { isoText, prepareJsonQuery } from './json.js';
+import { isoText, prepareJsonQuery, toJsonObject } from './json.js';
 import { authorName } from './messages.js';
 import { ANY_PAGE_ROWS, pagedBy } from './paging.js';
 import { earliestStart } from './places.js';
@@ -33,7 +33,7 @@ function threadsSeenBy(db, userId) {
     muted: sql`${readers.muted} is true`,
     readTo: sql`coalesce(${readers.readTo}, ${threads.counter})`,
     unread: sql`(select count(*) from (${unreadBy(userId)}) unread)`,
-    latest: sql`(select to_json(latest) from ${latest} latest)`,
+    latest: toJsonObject(latest),
   });
   const isOwnReader = and(eq(readers.threadId, threads.id), eq(readers.userId, userId));
   return selectThreads(db, fields).leftJoin(readers, isOwnReader);

@@ -28,7 +28,7 @@ async function wordInClub(call, notice, wanting) {
     .filter(({ userId }) => words.only?.includes(userId) ?? true)
     .map((row) => {
       const expiresAt = words.expiresAt ?? later(row.queuedAt, lifeOf(notice));
-      if (expiresAt > call.now) return { ...row, notice, words, expiresAt };
+      if (expiresAt > call.now) return Object.assign(row, { notice, words, expiresAt });
       return { ...row, failed: { reason: row.failure ?? 'It waited too long to be sent', forGood: true } };
     });
 }
