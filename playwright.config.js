@@ -7,6 +7,7 @@ export default defineConfig({
   reporter: 'list',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   // Each worker is a browser, a server and a database.
   workers: process.env.CI ? 2 : 1,
   timeout: 90_000,

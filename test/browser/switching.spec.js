@@ -13,6 +13,9 @@ import {
   watchForTogether,
 } from './support/frame.js';
 
+// An intermittent failure in this file can be a data leak between clubs.
+test.describe.configure({ retries: 0 });
+
 const refusal = (status, code) => ({ status, json: { error: { code, message: 'Refused' } } });
 
 test("S1 one club's late replies never show under another's name, and sign nobody out", async ({
