@@ -8,6 +8,9 @@ import { useNow } from '../../utils/useNow';
 import { SessionCard } from './SessionCard';
 import { SessionFilters } from './SessionFilters';
 
+// Enough cards to fill a tall phone. A club switch paints only after all of them have rendered.
+const INITIAL_CARD_COUNT = 8;
+
 const filtersOf = ({ category, mine, coaching, past } = {}) => ({ category, mine, coaching, past });
 
 function whyFilteredOut({ category, mine, coaching, past }) {
@@ -48,6 +51,7 @@ export function Sessions({ navigation, route }) {
       <List
         key={JSON.stringify(filters)}
         query={sessions}
+        initialNumToRender={INITIAL_CARD_COUNT}
         header={zone && <Banner icon="earth" message={`Times are in ${zone}.`} />}
         sectionOf={({ startsAt }) => dayHeading(localDay(startsAt, timeZone), today)}
         renderItem={(session) => <SessionCard session={session} now={now} />}
